@@ -1,0 +1,10 @@
+from accounts.models import Lab, User
+from accounts.permissions import MANAGER_ROLES
+from accounts.records import LabSerializer
+from changes.registry import ActionData, register_action
+from changes.unit_of_work import UnitOfWork
+
+
+@register_action("createLab", LabSerializer, MANAGER_ROLES)
+def create_lab(work: UnitOfWork, author: User, data: ActionData) -> None:
+    work.insert_record(Lab, **data)

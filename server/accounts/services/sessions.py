@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from accounts.models import Device, User
+from accounts.services.email_codes import consume_code
+from common.errors import ApiError
+
+
+def sign_in_device(email: str, code: str, installation_id: UUID, device_name: str) -> Device:
+    consume_code(email, code)
+    user, _ = User.objects.get_or_create(email=email)
+    if not user.is_active:
+        raise ApiError(403, "account_deactivated", "The user is deactivated.")
+    device, _ = Device.objects.update_or_create(
+        user=user, installation_id=installation_id, defaults={"name": device_name}
+    )
+    return device

@@ -1,0 +1,109 @@
+"""Buffers the reads and writes of one transaction, so that a push needs few statements."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from typing import Any, TypeVar, cast
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Model
+
+from changes.services import record_changes
+from common.errors import ForbiddenError
+
+ModelT = TypeVar("ModelT", bound=Model)
+
+
+class MissingRecordError(Exception):
+    """A cited record has not arrived. A push defers the item until it does."""
+
+    def __init__(self, model: type[Model], record_id: UUID) -> None:
+        super().__init__(f"{model._meta.label} {record_id} does not exist.")
+        self.model = model
+        self.record_id = record_id
+
+
+def set_attributes(record: Model, values: dict[str, Any]) -> None:
+    for name, value in values.items():
+        setattr(record, name, value)
+
+
+class UnitOfWork:
+    """Reads by id see buffered writes. A QuerySet sees them only after `flush_writes`."""
+
+    def __init__(self, org_id: UUID) -> None:
+        self.org_id = org_id
+        self.written_records: list[Model] = []
+        self._cache: dict[tuple[type[Model], UUID], Any] = {}
+        self._inserts: list[Model] = []
+        # Each update holds the previous values of the fields that it sets.
+        self._updates: list[tuple[Model, dict[str, Any]]] = []
+
+    def prefetch_records(self, model: type[Model], record_ids: Iterable[UUID]) -> None:
+        missing_ids = {key for key in record_ids if (model, key) not in self._cache}
+        records = model._default_manager.in_bulk(missing_ids)
+        self._cache.update({(model, key): records.get(key) for key in missing_ids})
+
+    def find_record(self, model: type[ModelT], record_id: UUID) -> ModelT | None:
+        """Raises ForbiddenError when `record_id` belongs to another organization."""
+        if (model, record_id) not in self._cache:
+            self.prefetch_records(model, [record_id])
+        record = self._cache[model, record_id]
+        if record is not None and record.org_id != self.org_id:
+            raise ForbiddenError(f"{model.__name__} {record_id} is not in this organization.")
+        return cast("ModelT | None", record)
+
+    def get_record(self, model: type[ModelT], record_id: UUID) -> ModelT:
+        record = self.find_record(model, record_id)
+        if record is None:
+            raise MissingRecordError(model, record_id)
+        return record
+
+    def insert_record(self, model: type[ModelT], **values: Any) -> ModelT:
+        record = model(org_id=self.org_id, **values)
+        self._cache[model, record.pk] = record
+        self._inserts.append(record)
+        return record
+
+    def update_record(self, record: Model, **values: Any) -> None:
+        """Writes only the columns in `values`. With none, the next pull redelivers `record`."""
+        values.pop("id", None)
+        self._updates.append((record, {name: getattr(record, name) for name in values}))
+        self._cache[type(record), record.pk] = record
+        set_attributes(record, values)
+
+    @contextmanager
+    def discard_writes_on_error(self) -> Iterator[None]:
+        """A savepoint without statements. The block must not call `flush_writes`."""
+        insert_count, update_count = len(self._inserts), len(self._updates)
+        try:
+            yield
+        except Exception:
+            for record, previous_values in reversed(self._updates[update_count:]):
+                set_attributes(record, previous_values)
+            for record in self._inserts[insert_count:]:
+                self._cache.pop((type(record), record.pk), None)
+            del self._inserts[insert_count:], self._updates[update_count:]
+            raise
+
+    def flush_writes(self) -> None:
+        inserts_by_model: dict[type[Model], list[Model]] = defaultdict(list)
+        for record in self._inserts:
+            inserts_by_model[type(record)].append(record)
+        for model, records in inserts_by_model.items():
+            model._default_manager.bulk_create(records)
+        for record, previous_values in self._updates:
+            record.save(update_fields=list(previous_values))
+        self.written_records += self._inserts + [record for record, _ in self._updates]
+        self._inserts, self._updates = [], []
+
+
+@contextmanager
+def open_unit_of_work(org_id: UUID, author_id: UUID | None) -> Iterator[UnitOfWork]:
+    """Runs the block in a transaction that ends by writing its records and their change log."""
+    with transaction.atomic():
+        work = UnitOfWork(org_id)
+        yield work
+        work.flush_writes()
+        record_changes(org_id, work.written_records, author_id)

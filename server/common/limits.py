@@ -1,0 +1,9 @@
+"""Input limits. The OpenAPI file carries them to the app."""
+
+MAX_NAME_LENGTH = 120
+MAX_TEXT_LENGTH = 2000
+MAX_CODE_LENGTH = 32
+MAX_ANALYSIS_COUNT = 30
+MAX_PUSH_ITEM_COUNT = 100
+# jsonb returns floats from 1e16 as integers, which RFC 8785 refuses.
+MAX_MAGNITUDE = 1e9

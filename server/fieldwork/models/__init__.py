@@ -1,0 +1,20 @@
+from fieldwork.models.codes import CodeBlock, CodeCounter
+from fieldwork.models.observations import Photo, Reading, ReadingSource, UploadState
+from fieldwork.models.prints import LabelPrint, PrintMethod
+from fieldwork.models.samples import Sample, SampleSet
+from fieldwork.models.visits import LocationVisit, VisitOutcome
+
+__all__ = [
+    "CodeBlock",
+    "CodeCounter",
+    "LabelPrint",
+    "LocationVisit",
+    "Photo",
+    "PrintMethod",
+    "Reading",
+    "ReadingSource",
+    "Sample",
+    "SampleSet",
+    "UploadState",
+    "VisitOutcome",
+]

@@ -1,0 +1,2014 @@
+openapi: 3.0.3
+info:
+  title: Vialtrail API
+  version: 1.0.0
+paths:
+  /auth/code:
+    post:
+      operationId: sendCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/invites:
+    get:
+      operationId: listReceivedInvitations
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ReceivedInvitation'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/invites/{invitation_id}/accept:
+    post:
+      operationId: acceptInvitation
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/pin:
+    post:
+      operationId: confirmPin
+      description: Sets the user's first PIN, or checks the existing one.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PinRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/profile:
+    put:
+      operationId: updateProfile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orgs:
+    post:
+      operationId: createOrganization
+      tags:
+      - orgs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateOrganizationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orgs/{org_id}/invites:
+    post:
+      operationId: inviteUser
+      parameters:
+      - in: path
+        name: org_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orgs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /sync/pull:
+    get:
+      operationId: pullChanges
+      parameters:
+      - in: query
+        name: databaseId
+        schema:
+          type: string
+          format: uuid
+        description: Names the phone's database, which owns code blocks.
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description: The last reply's cursor.
+      tags:
+      - sync
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PullReply'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /sync/push:
+    post:
+      operationId: pushItems
+      description: When every item is refused, the status is the first item's. Otherwise
+        it is 200.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushReply'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushRefusal'
+          description: ''
+components:
+  schemas:
+    Account:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        role:
+          enum:
+          - owner
+          - pm
+          - tech
+          - courier
+          - lab
+          type: string
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+        hasPin:
+          type: boolean
+          readOnly: true
+      required:
+      - displayName
+      - email
+      - hasPin
+      - id
+      - labId
+      - orgId
+      - role
+    Analysis:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        matrix:
+          enum:
+          - water
+          - soil
+          - air
+          - other
+          type: string
+        bottleType:
+          type: string
+          maxLength: 120
+        bottleCount:
+          type: integer
+          maximum: 20
+          minimum: 1
+        preservative:
+          type: string
+          maxLength: 120
+        holdTimeHours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        requiresCooling:
+          type: boolean
+        isDeleted:
+          type: boolean
+      required:
+      - bottleCount
+      - bottleType
+      - holdTimeHours
+      - id
+      - isDeleted
+      - matrix
+      - name
+      - preservative
+      - requiresCooling
+    CodeBlock:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        firstSequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        lastSequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - firstSequence
+      - lastSequence
+      - projectId
+    Cooler:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        labId:
+          type: string
+          format: uuid
+        createdBy:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - open
+          - sealed
+          - in_transit
+          - received
+          type: string
+        custodianId:
+          type: string
+          format: uuid
+          nullable: true
+        sealCode:
+          type: string
+          nullable: true
+          maxLength: 32
+        packTempC:
+          type: number
+          format: double
+          nullable: true
+        sampleIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Sample ids
+        bottleCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        receivedAt:
+          type: string
+          format: date-time
+          nullable: true
+        verificationResult:
+          enum:
+          - valid
+          - incomplete
+          - invalid
+          type: string
+      required:
+      - bottleCount
+      - createdAt
+      - createdBy
+      - custodianId
+      - id
+      - labId
+      - name
+      - packTempC
+      - projectId
+      - receivedAt
+      - sampleIds
+      - sealCode
+      - status
+      - verificationResult
+    Coordinates:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - lat
+      - lon
+    CreateLabPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - createLab
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/LabRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    CreateOrganizationRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - name
+    CreateProjectPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - createProject
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/CreateProjectRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    CreateProjectRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        client:
+          type: string
+          maxLength: 120
+        siteAddress:
+          type: string
+          maxLength: 2000
+        poNumber:
+          type: string
+          maxLength: 120
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        lengthUnit:
+          enum:
+          - ft
+          - m
+          type: string
+      required:
+      - client
+      - id
+      - labId
+      - lengthUnit
+      - name
+      - poNumber
+      - siteAddress
+      - timeZone
+    CustodyEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - collected
+          - packed
+          - unpacked
+          - sealed
+          - shipped
+          - relinquished_received
+          - lab_received
+          - rejected
+          - corrected
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          maxLength: 64
+        hash:
+          type: string
+          maxLength: 64
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          type: object
+          additionalProperties: {}
+        syncedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - message
+    InviteRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - pm
+          - tech
+          - courier
+          - lab
+          type: string
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - email
+      - labId
+      - role
+    ItemResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          type: integer
+          description: 201 applied, 200 duplicate, 202 deferred, or 4xx.
+        error:
+          allOf:
+          - $ref: '#/components/schemas/Error'
+          nullable: true
+      required:
+      - error
+      - id
+      - status
+    Lab:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        contactEmail:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - contactEmail
+      - id
+      - name
+    LabRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        contactEmail:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - contactEmail
+      - id
+      - name
+    LabelPrint:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sampleId:
+          type: string
+          format: uuid
+          nullable: true
+        coolerId:
+          type: string
+          format: uuid
+          nullable: true
+        code:
+          type: string
+          maxLength: 32
+        method:
+          enum:
+          - printer
+          - sheet
+          - handwritten
+          type: string
+        printerName:
+          type: string
+          maxLength: 120
+        printedBy:
+          type: string
+          format: uuid
+        printedAt:
+          type: string
+          format: date-time
+      required:
+      - code
+      - coolerId
+      - id
+      - method
+      - printedAt
+      - printedBy
+      - printerName
+      - sampleId
+    Location:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        shortCode:
+          type: string
+          pattern: ^[A-Z0-9]+$
+          maxLength: 8
+        type:
+          enum:
+          - well
+          - soil_boring
+          - surface_water
+          - outfall
+          - air
+          - other
+          type: string
+        notes:
+          type: string
+          maxLength: 2000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        casingElevation:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        casingDiameter:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        wellDepth:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        screenTop:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        screenBottom:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        isDeleted:
+          type: boolean
+      required:
+      - casingDiameter
+      - casingElevation
+      - id
+      - isDeleted
+      - lat
+      - lon
+      - name
+      - notes
+      - projectId
+      - screenBottom
+      - screenTop
+      - shortCode
+      - type
+      - wellDepth
+    LocationVisit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        outcome:
+          enum:
+          - open
+          - done
+          - not_sampled
+          type: string
+        outcomeReason:
+          type: string
+          maxLength: 2000
+        unstableReason:
+          type: string
+          maxLength: 2000
+        observations:
+          type: string
+          maxLength: 2000
+        updatedBy:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+      required:
+      - accuracyM
+      - eventId
+      - id
+      - isLowAccuracy
+      - lat
+      - locationId
+      - lon
+      - observations
+      - outcome
+      - outcomeReason
+      - unstableReason
+      - updatedAt
+      - updatedBy
+    Organization:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - name
+    OutboxItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        table:
+          type: string
+          minLength: 1
+          maxLength: 64
+        payload:
+          $ref: '#/components/schemas/PayloadRequest'
+      required:
+      - id
+      - payload
+      - table
+    OutlinePath:
+      type: object
+      properties:
+        isClosed:
+          type: boolean
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/Coordinates'
+      required:
+      - isClosed
+      - points
+    PayloadRequest:
+      oneOf:
+      - $ref: '#/components/schemas/CreateLabPayloadRequest'
+      - $ref: '#/components/schemas/CreateProjectPayloadRequest'
+      - $ref: '#/components/schemas/UpdateProjectPayloadRequest'
+      discriminator:
+        propertyName: action
+        mapping:
+          createLab: '#/components/schemas/CreateLabPayloadRequest'
+          createProject: '#/components/schemas/CreateProjectPayloadRequest'
+          updateProject: '#/components/schemas/UpdateProjectPayloadRequest'
+    Photo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        caption:
+          type: string
+          maxLength: 2000
+        sha256:
+          type: string
+          maxLength: 64
+        objectKey:
+          type: string
+          maxLength: 200
+        uploadState:
+          enum:
+          - pending
+          - uploaded
+          - failed
+          type: string
+        takenBy:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+      required:
+      - accuracyM
+      - caption
+      - eventId
+      - id
+      - isLowAccuracy
+      - lat
+      - locationId
+      - lon
+      - objectKey
+      - sha256
+      - takenAt
+      - takenBy
+      - uploadState
+    PinRequest:
+      type: object
+      properties:
+        pin:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+      required:
+      - pin
+    PlannedSample:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        matrix:
+          enum:
+          - water
+          - soil
+          - air
+          - other
+          type: string
+        qcType:
+          enum:
+          - none
+          - trip_blank
+          - field_blank
+          - equipment_blank
+          - field_duplicate
+          - ms_msd
+          type: string
+        depthTop:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        depthBottom:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        bottleType:
+          type: string
+          maxLength: 120
+        preservative:
+          type: string
+          maxLength: 120
+        analyses:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 30
+        holdTimeHours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        requiresCooling:
+          type: boolean
+        count:
+          type: integer
+          maximum: 20
+          minimum: 1
+        instructions:
+          type: string
+          maxLength: 2000
+        sortIndex:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        isDeleted:
+          type: boolean
+      required:
+      - analyses
+      - bottleType
+      - count
+      - depthBottom
+      - depthTop
+      - eventId
+      - holdTimeHours
+      - id
+      - instructions
+      - isDeleted
+      - locationId
+      - matrix
+      - preservative
+      - qcType
+      - requiresCooling
+      - sortIndex
+    ProfileRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - displayName
+    Project:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        shortCode:
+          type: string
+          maxLength: 8
+        client:
+          type: string
+          maxLength: 120
+        siteAddress:
+          type: string
+          maxLength: 2000
+        poNumber:
+          type: string
+          maxLength: 120
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+        timeZone:
+          type: string
+          maxLength: 64
+        lengthUnit:
+          enum:
+          - ft
+          - m
+          type: string
+        purgeCriteria:
+          type: array
+          items:
+            $ref: '#/components/schemas/PurgeCriterion'
+          nullable: true
+        siteOutline:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutlinePath'
+        createdBy:
+          type: string
+          format: uuid
+        archived:
+          type: boolean
+      required:
+      - archived
+      - client
+      - createdBy
+      - id
+      - labId
+      - lengthUnit
+      - name
+      - poNumber
+      - purgeCriteria
+      - shortCode
+      - siteAddress
+      - siteOutline
+      - timeZone
+    PullReply:
+      type: object
+      properties:
+        epoch:
+          type: string
+          format: uuid
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        rows:
+          $ref: '#/components/schemas/PulledRows'
+        tombstones:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+              format: uuid
+          description: The ids to remove, by table.
+        codeBlocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/CodeBlock'
+      required:
+      - codeBlocks
+      - cursor
+      - epoch
+      - hasMore
+      - rows
+      - tombstones
+    PulledRows:
+      type: object
+      properties:
+        organizations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Organization'
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+        labs:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lab'
+        analyses:
+          type: array
+          items:
+            $ref: '#/components/schemas/Analysis'
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/Project'
+        locations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Location'
+        samplingEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/SamplingEvent'
+        plannedSamples:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlannedSample'
+        locationVisits:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocationVisit'
+        sampleSets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SampleSet'
+        samples:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sample'
+        labelPrints:
+          type: array
+          items:
+            $ref: '#/components/schemas/LabelPrint'
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reading'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        coolers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Cooler'
+        transferOffers:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransferOffer'
+        custodyEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustodyEvent'
+        reviewItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewItem'
+    PurgeCriterion:
+      type: object
+      description: Stable when three values span at most `tolerance`, or all are under
+        `stableBelow`.
+      properties:
+        parameter:
+          type: string
+          maxLength: 120
+        tolerance:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+        isPercent:
+          type: boolean
+        stableBelow:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+      required:
+      - isPercent
+      - parameter
+      - stableBelow
+      - tolerance
+    PurgeCriterionRequest:
+      type: object
+      description: Stable when three values span at most `tolerance`, or all are under
+        `stableBelow`.
+      properties:
+        parameter:
+          type: string
+          minLength: 1
+          maxLength: 120
+        tolerance:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+        isPercent:
+          type: boolean
+        stableBelow:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+      required:
+      - isPercent
+      - parameter
+      - stableBelow
+      - tolerance
+    PushRefusal:
+      oneOf:
+      - $ref: '#/components/schemas/PushReply'
+      - $ref: '#/components/schemas/Error'
+    PushReply:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemResult'
+      required:
+      - results
+    PushRequest:
+      type: object
+      properties:
+        deviceTime:
+          type: string
+          format: date-time
+        epoch:
+          type: string
+          format: uuid
+          description: The epoch of the phone's last pull.
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutboxItemRequest'
+          maxItems: 100
+          minItems: 1
+      required:
+      - deviceTime
+      - items
+    Reading:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        parameter:
+          type: string
+          maxLength: 120
+        value:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+        unit:
+          type: string
+          maxLength: 120
+        source:
+          enum:
+          - manual
+          - bluetooth
+          type: string
+        meterId:
+          type: string
+          nullable: true
+          maxLength: 120
+        purgeRowId:
+          type: string
+          format: uuid
+          nullable: true
+        takenBy:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        voidReason:
+          type: string
+          maxLength: 2000
+      required:
+      - accuracyM
+      - eventId
+      - id
+      - isLowAccuracy
+      - lat
+      - locationId
+      - lon
+      - meterId
+      - parameter
+      - purgeRowId
+      - source
+      - takenAt
+      - takenBy
+      - unit
+      - value
+      - voidReason
+    ReceivedInvitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - owner
+          - pm
+          - tech
+          - courier
+          - lab
+          type: string
+        orgName:
+          type: string
+        inviterName:
+          type: string
+      required:
+      - id
+      - inviterName
+      - orgName
+      - role
+    ReviewItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - item_refused
+          - item_deferred
+          - item_id_reused
+          - clock_offset
+          - time_out_of_order
+          - plan_changed
+          - collected_twice
+          - duplicate_set_name
+          - custody_conflict
+          - custody_gap
+          - receipt_exception
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          type: object
+          additionalProperties: {}
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
+    Sample:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        sampleSetId:
+          type: string
+          format: uuid
+        plannedSampleId:
+          type: string
+          format: uuid
+          nullable: true
+        code:
+          type: string
+          pattern: ^[A-Z0-9-]+$
+          maxLength: 32
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        collectedBy:
+          type: string
+          format: uuid
+        collectedAt:
+          type: string
+          format: date-time
+        recordedAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        bottleType:
+          type: string
+          maxLength: 120
+        preservative:
+          type: string
+          maxLength: 120
+        analyses:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 30
+        holdTimeHours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        requiresCooling:
+          type: boolean
+        voidReason:
+          type: string
+          maxLength: 2000
+      required:
+      - accuracyM
+      - analyses
+      - bottleType
+      - code
+      - collectedAt
+      - collectedBy
+      - eventId
+      - holdTimeHours
+      - id
+      - isLowAccuracy
+      - lat
+      - lon
+      - plannedSampleId
+      - preservative
+      - recordedAt
+      - requiresCooling
+      - sampleSetId
+      - sequence
+      - voidReason
+    SampleSet:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 200
+        date:
+          type: string
+          format: date
+        matrix:
+          enum:
+          - water
+          - soil
+          - air
+          - other
+          type: string
+        qcType:
+          enum:
+          - none
+          - trip_blank
+          - field_blank
+          - equipment_blank
+          - field_duplicate
+          - ms_msd
+          type: string
+        depthTop:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        depthBottom:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        parentSetId:
+          type: string
+          format: uuid
+          nullable: true
+        isComposite:
+          type: boolean
+      required:
+      - date
+      - depthBottom
+      - depthTop
+      - eventId
+      - id
+      - isComposite
+      - locationId
+      - matrix
+      - name
+      - parentSetId
+      - qcType
+    SamplingEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        date:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        status:
+          enum:
+          - draft
+          - published
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Assignee ids
+          maxItems: 100
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Location ids
+          maxItems: 1000
+        instructions:
+          type: string
+          maxLength: 2000
+        labInstructions:
+          type: string
+          maxLength: 2000
+        turnaroundDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        isDeleted:
+          type: boolean
+      required:
+      - assigneeIds
+      - date
+      - endDate
+      - id
+      - instructions
+      - isDeleted
+      - labInstructions
+      - locationIds
+      - name
+      - projectId
+      - status
+      - turnaroundDays
+      - updatedAt
+    SendCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        deviceId:
+          type: string
+          format: uuid
+        account:
+          $ref: '#/components/schemas/Account'
+      required:
+      - account
+      - deviceId
+      - token
+    TransferOffer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coolerId:
+          type: string
+          format: uuid
+        sealCode:
+          type: string
+          maxLength: 32
+        fromUserId:
+          type: string
+          format: uuid
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toLabId:
+          type: string
+          format: uuid
+          nullable: true
+        offeredAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        lastEventId:
+          type: string
+          format: uuid
+        lastEventHash:
+          type: string
+          maxLength: 64
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - accuracyM
+      - cancelledAt
+      - coolerId
+      - fromUserId
+      - id
+      - isLowAccuracy
+      - lastEventHash
+      - lastEventId
+      - lat
+      - lon
+      - offeredAt
+      - sealCode
+      - toLabId
+      - toUserId
+    UpdateProjectPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - updateProject
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/UpdateProjectRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    UpdateProjectRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        client:
+          type: string
+          maxLength: 120
+        siteAddress:
+          type: string
+          maxLength: 2000
+        poNumber:
+          type: string
+          maxLength: 120
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        lengthUnit:
+          enum:
+          - ft
+          - m
+          type: string
+        purgeCriteria:
+          type: array
+          items:
+            $ref: '#/components/schemas/PurgeCriterionRequest'
+          nullable: true
+        archived:
+          type: boolean
+      required:
+      - id
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+          maxLength: 120
+        role:
+          enum:
+          - owner
+          - pm
+          - tech
+          - courier
+          - lab
+          type: string
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+        active:
+          type: boolean
+      required:
+      - active
+      - displayName
+      - id
+      - labId
+      - role
+    VerifyCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        installationId:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - code
+      - deviceName
+      - email
+      - installationId
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,3 @@
+from projects.actions import projects
+
+__all__ = ["projects"]

@@ -1,0 +1,8 @@
+from django.urls import path
+
+from sync.views import PullView, PushView
+
+urlpatterns = [
+    path("sync/push", PushView.as_view()),
+    path("sync/pull", PullView.as_view()),
+]
