@@ -1,0 +1,21 @@
+import { cleanText, compareNames, getInitials, matchesSearch } from './text';
+
+test('cleanText removes NUL padding', () => {
+  expect(cleanText('BLE-C600\0\0')).toBe('BLE-C600');
+});
+
+test('cleanText removes half an emoji and keeps a whole one', () => {
+  expect(cleanText('💧 dry \ud83d')).toBe('💧 dry');
+});
+
+test('getInitials uses the first and last words', () => {
+  expect(getInitials('Ana María Reyes')).toBe('AR');
+});
+
+test('compareNames orders digits by value', () => {
+  expect(['MW-10', 'MW-2'].sort(compareNames)).toEqual(['MW-2', 'MW-10']);
+});
+
+test('matchesSearch ignores case and word order', () => {
+  expect(matchesSearch('depot RIVER', 'Riverside Fuel Depot')).toBe(true);
+});

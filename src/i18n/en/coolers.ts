@@ -1,0 +1,4 @@
+export const coolers = {
+  actions: {},
+  errors: {},
+};

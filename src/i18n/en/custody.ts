@@ -1,0 +1,4 @@
+export const custody = {
+  actions: {},
+  errors: {},
+};

@@ -1,0 +1,4 @@
+export const exports = {
+  actions: {},
+  errors: {},
+};

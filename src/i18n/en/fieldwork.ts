@@ -1,0 +1,4 @@
+export const fieldwork = {
+  actions: {},
+  errors: {},
+};

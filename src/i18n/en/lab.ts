@@ -1,0 +1,4 @@
+export const lab = {
+  actions: {},
+  errors: {},
+};

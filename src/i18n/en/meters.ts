@@ -1,0 +1,4 @@
+export const meters = {
+  actions: {},
+  errors: {},
+};

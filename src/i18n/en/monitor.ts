@@ -1,0 +1,4 @@
+export const monitor = {
+  actions: {},
+  errors: {},
+};

@@ -1,0 +1,4 @@
+export const printing = {
+  actions: {},
+  errors: {},
+};

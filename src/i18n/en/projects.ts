@@ -1,0 +1,4 @@
+export const projects = {
+  actions: { createProject: 'New project', updateProject: 'Project edit' },
+  errors: {},
+};

@@ -1,0 +1,4 @@
+export const readings = {
+  actions: {},
+  errors: {},
+};

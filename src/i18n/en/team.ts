@@ -1,0 +1,4 @@
+export const team = {
+  actions: { createLab: 'New lab' },
+  errors: {},
+};

@@ -1,0 +1,9 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { INITIAL_SYNC_STATUS, type SyncStatus } from '../sync/syncStatus';
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState: INITIAL_SYNC_STATUS,
+  reducers: { setStatus: (_, { payload }: PayloadAction<SyncStatus>) => payload },
+});
