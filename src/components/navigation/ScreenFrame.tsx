@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SignedInContext } from '../../store/hooks';
+import { ErrorNotice, type FailureSource } from '../feedback/ErrorNotice';
+import { SyncBanner } from '../feedback/SyncBanner';
+
+export interface ScreenFrameProps {
+  header?: ReactNode;
+  /** The buttons docked at the bottom, in a row. */
+  footer?: ReactNode;
+  /** An `AddButton`, which floats over the content. */
+  floatingButton?: ReactNode;
+  /** The failures of these actions show above the footer, where scrolling cannot hide them. */
+  actions?: FailureSource[];
+  children?: ReactNode;
+}
+
+/** Safe areas, the sync banner, the column and the docked footer, around content that fills it. */
+export function ScreenFrame({
+  header,
+  footer,
+  floatingButton,
+  actions = [],
+  children,
+}: ScreenFrameProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isSignedIn = use(SignedInContext) !== null;
+  const failedAction = actions.find((action) => action.error);
+  return (
+    <View
+      className="flex-1 bg-white"
+      style={{ paddingTop: insets.top + 8, paddingBottom: isTab ? 0 : insets.bottom }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="w-full max-w-column flex-1 self-center">
+          {isSignedIn && <SyncBanner showsProgress={isTab} />}
+          {header}
+          <View className="flex-1">
+            {children}
+            {floatingButton ? (
+              <View className="absolute bottom-5 right-gutter">{floatingButton}</View>
+            ) : null}
+          </View>
+          {failedAction && (
+            <View className="px-gutter py-2">
+              <ErrorNotice source={failedAction} />
+            </View>
+          )}
+          {footer ? (
+            <View
+              className={`flex-row gap-2.5 px-gutter py-3 ${isTab ? '' : 'border-t border-line'}`}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

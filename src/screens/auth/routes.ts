@@ -1,0 +1,5 @@
+import type { Flow } from '../../components/navigation/types';
+
+export type AuthParams = Record<never, never>;
+
+export const authFlow: Flow<AuthParams> = { screens: {} };

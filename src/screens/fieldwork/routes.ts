@@ -1,0 +1,5 @@
+import type { Flow } from '../../components/navigation/types';
+
+export type FieldworkParams = Record<never, never>;
+
+export const fieldworkFlow: Flow<FieldworkParams> = { screens: {} };

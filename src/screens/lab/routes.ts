@@ -1,0 +1,5 @@
+import type { Flow } from '../../components/navigation/types';
+
+export type LabParams = Record<never, never>;
+
+export const labFlow: Flow<LabParams> = { screens: {} };

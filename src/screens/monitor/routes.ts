@@ -1,0 +1,5 @@
+import type { Flow } from '../../components/navigation/types';
+
+export type MonitorParams = Record<never, never>;
+
+export const monitorFlow: Flow<MonitorParams> = { screens: {} };

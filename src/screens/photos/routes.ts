@@ -1,0 +1,5 @@
+import type { Flow } from '../../components/navigation/types';
+
+export type PhotosParams = Record<never, never>;
+
+export const photosFlow: Flow<PhotosParams> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Flow } from '../../components/navigation/types';
+
+export type PrintingParams = Record<never, never>;
+
+export const printingFlow: Flow<PrintingParams> = { screens: {} };

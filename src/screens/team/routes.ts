@@ -1,0 +1,5 @@
+import type { Flow } from '../../components/navigation/types';
+
+export type TeamParams = Record<never, never>;
+
+export const teamFlow: Flow<TeamParams> = { screens: {} };
