@@ -1,0 +1,3 @@
+import { closePhones } from '../support/phone';
+
+afterEach(closePhones);

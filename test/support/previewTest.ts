@@ -1,0 +1,13 @@
+import { test as baseTest } from '@playwright/test';
+
+import { closePhones, type Phone } from './phone';
+import { openPreview, type PreviewDriver } from './previewDriver';
+
+/** Playwright's `test`, with an `openApp` fixture whose devices close after each test. */
+export const test = baseTest.extend<{ openApp(phone?: Phone): Promise<PreviewDriver> }>({
+  async openApp({ browser }, provide) {
+    await provide((phone) => openPreview(browser, phone));
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    await closePhones();
+  },
+});
