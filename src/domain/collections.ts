@@ -1,0 +1,20 @@
+/** Groups keep the order in which their keys first occur. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item));
+    if (group) group.push(item);
+    else groups.set(getKey(item), [item]);
+  }
+  return groups;
+}
+
+/** The key type includes null, so that a nullable reference can be looked up directly. */
+export function indexById<Item extends { id: string }>(
+  items: readonly Item[],
+): Map<string | null, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
