@@ -7,3 +7,7 @@ MAX_ANALYSIS_COUNT = 30
 MAX_PUSH_ITEM_COUNT = 100
 # jsonb returns floats from 1e16 as integers, which RFC 8785 refuses.
 MAX_MAGNITUDE = 1e9
+MAX_JSON_BODY_BYTES = 2 * 2**20
+# A photo or a location file.
+MAX_FILE_BODY_BYTES = 10 * 2**20
+MAX_JSON_DEPTH = 16

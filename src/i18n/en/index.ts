@@ -1,5 +1,6 @@
 import { common, errors, position, terms, validation } from './common';
 import { auth } from './auth';
+import { chain } from './chain';
 import { coolers } from './coolers';
 import { custody } from './custody';
 import { exports } from './exports';
@@ -20,6 +21,7 @@ import { team } from './team';
 
 const features = {
   auth,
+  chain,
   coolers,
   custody,
   exports,
