@@ -1,4 +1,8 @@
 export const coolers = {
-  actions: {},
-  errors: {},
+  hold: {
+    days: '{{count}} d left',
+    expired: 'Past hold time',
+    hours: '{{count}} h left',
+    minutes: '{{count}} min left',
+  },
 };
