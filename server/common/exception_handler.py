@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.http import HttpRequest, JsonResponse
 from rest_framework.exceptions import ValidationError
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
@@ -26,3 +27,7 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
         code = CODE_BY_STATUS.get(response.status_code, "invalid")
         response.data = {"code": code, "message": str(response.data["detail"])}
     return response
+
+
+def handle_unknown_path(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse({"code": "not_found", "message": "No endpoint has this path."}, status=404)

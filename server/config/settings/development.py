@@ -7,6 +7,7 @@ SECRET_KEY = "development-key-that-production-settings-never-load"
 ALLOWED_HOSTS = ["*"]
 DATABASES = build_databases(env("DATABASE_URL", default="postgres:///vialtrail"))
 MEDIA_ROOT = env("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+DEFAULT_FROM_EMAIL = "Vialtrail <no-reply@example.com>"
 vars().update(env.email_url("EMAIL_URL", default="smtp://127.0.0.1:1025"))
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders"]
