@@ -1,5 +1,5 @@
 import type { Flow } from '../../components/navigation/types';
 
-export type ExportsParams = Record<never, never>;
+export type ExportsParams = { Export: { projectId: string; eventId?: string } };
 
-export const exportsFlow: Flow<ExportsParams> = { screens: {} };
+export const exportsFlow: Flow<object> = { screens: {} };

@@ -1,5 +1,5 @@
 import type { Flow } from '../../components/navigation/types';
 
-export type ImportsParams = Record<never, never>;
+export type ImportsParams = { ImportLocations: { projectId: string } };
 
-export const importsFlow: Flow<ImportsParams> = { screens: {} };
+export const importsFlow: Flow<object> = { screens: {} };
