@@ -47,6 +47,21 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /health:
+    get:
+      operationId: checkHealth
+      description: Answers 503 without PostgreSQL. Sync works without Redis and SMTP.
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /me/invites:
     get:
       operationId: listReceivedInvitations
@@ -303,6 +318,89 @@ components:
       - labId
       - orgId
       - role
+    AddedPlanLineRequest:
+      type: object
+      properties:
+        matrix:
+          enum:
+          - water
+          - soil
+          - air
+          - other
+          type: string
+        qcType:
+          enum:
+          - none
+          - trip_blank
+          - field_blank
+          - equipment_blank
+          - field_duplicate
+          - ms_msd
+          type: string
+        depthTop:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        depthBottom:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        bottleType:
+          type: string
+          minLength: 1
+          maxLength: 120
+        preservative:
+          type: string
+          maxLength: 120
+        analyses:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 30
+        holdTimeHours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        requiresCooling:
+          type: boolean
+        count:
+          type: integer
+          maximum: 20
+          minimum: 1
+        instructions:
+          type: string
+          maxLength: 2000
+        sortIndex:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        targets:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanTargetRequest'
+          maxItems: 1000
+      required:
+      - analyses
+      - bottleType
+      - count
+      - depthBottom
+      - depthTop
+      - holdTimeHours
+      - instructions
+      - matrix
+      - preservative
+      - qcType
+      - requiresCooling
+      - sortIndex
+      - targets
     Analysis:
       type: object
       properties:
@@ -349,6 +447,71 @@ components:
       - name
       - preservative
       - requiresCooling
+    AnalysisRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        matrix:
+          enum:
+          - water
+          - soil
+          - air
+          - other
+          type: string
+        bottleType:
+          type: string
+          minLength: 1
+          maxLength: 120
+        bottleCount:
+          type: integer
+          maximum: 20
+          minimum: 1
+        preservative:
+          type: string
+          maxLength: 120
+        holdTimeHours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        requiresCooling:
+          type: boolean
+        isDeleted:
+          type: boolean
+      required:
+      - bottleCount
+      - bottleType
+      - holdTimeHours
+      - id
+      - isDeleted
+      - matrix
+      - name
+      - preservative
+      - requiresCooling
+    CancelEventPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - cancelEvent
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/PlanRecordIdRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
     CodeBlock:
       type: object
       properties:
@@ -458,6 +621,104 @@ components:
       required:
       - lat
       - lon
+    CreateAnalysisPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - createAnalysis
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/AnalysisRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    CreateEventPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - createEvent
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/CreateEventRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    CreateEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        date:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Assignee ids
+          maxItems: 100
+        instructions:
+          type: string
+          maxLength: 2000
+        labInstructions:
+          type: string
+          maxLength: 2000
+        turnaroundDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+          nullable: true
+        shouldPublish:
+          type: boolean
+        addedLocationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        addedLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/AddedPlanLineRequest'
+          maxItems: 10000
+        projectId:
+          type: string
+          format: uuid
+      required:
+      - addedLines
+      - addedLocationIds
+      - assigneeIds
+      - date
+      - endDate
+      - id
+      - instructions
+      - labInstructions
+      - name
+      - projectId
+      - shouldPublish
+      - turnaroundDays
     CreateLabPayloadRequest:
       type: object
       properties:
@@ -475,6 +736,109 @@ components:
       - action
       - data
       - schemaVersion
+    CreateLocationPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - createLocation
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/CreateLocationRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    CreateLocationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        shortCode:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z0-9]+$
+          maxLength: 8
+        type:
+          enum:
+          - well
+          - soil_boring
+          - surface_water
+          - outfall
+          - air
+          - other
+          type: string
+        notes:
+          type: string
+          maxLength: 2000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        casingElevation:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        casingDiameter:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        wellDepth:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        screenTop:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        screenBottom:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+      required:
+      - casingDiameter
+      - casingElevation
+      - id
+      - lat
+      - lon
+      - name
+      - notes
+      - projectId
+      - screenBottom
+      - screenTop
+      - shortCode
+      - type
+      - wellDepth
     CreateOrganizationRequest:
       type: object
       properties:
@@ -639,6 +1003,110 @@ components:
       - syncedAt
       - toUserId
       - type
+    DeleteEventPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - deleteEvent
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/PlanRecordIdRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    DeleteLocationPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - deleteLocation
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/PlanRecordIdRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    EditedPlanLineRequest:
+      type: object
+      properties:
+        matrix:
+          enum:
+          - water
+          - soil
+          - air
+          - other
+          type: string
+        qcType:
+          enum:
+          - none
+          - trip_blank
+          - field_blank
+          - equipment_blank
+          - field_duplicate
+          - ms_msd
+          type: string
+        depthTop:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        depthBottom:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        bottleType:
+          type: string
+          minLength: 1
+          maxLength: 120
+        preservative:
+          type: string
+          maxLength: 120
+        analyses:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 30
+        holdTimeHours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        requiresCooling:
+          type: boolean
+        count:
+          type: integer
+          maximum: 20
+          minimum: 1
+        instructions:
+          type: string
+          maxLength: 2000
+        isDeleted:
+          type: boolean
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+      required:
+      - ids
     Error:
       type: object
       properties:
@@ -967,14 +1435,32 @@ components:
       - points
     PayloadRequest:
       oneOf:
+      - $ref: '#/components/schemas/CancelEventPayloadRequest'
+      - $ref: '#/components/schemas/CreateAnalysisPayloadRequest'
+      - $ref: '#/components/schemas/CreateEventPayloadRequest'
       - $ref: '#/components/schemas/CreateLabPayloadRequest'
+      - $ref: '#/components/schemas/CreateLocationPayloadRequest'
       - $ref: '#/components/schemas/CreateProjectPayloadRequest'
+      - $ref: '#/components/schemas/DeleteEventPayloadRequest'
+      - $ref: '#/components/schemas/DeleteLocationPayloadRequest'
+      - $ref: '#/components/schemas/UpdateAnalysisPayloadRequest'
+      - $ref: '#/components/schemas/UpdateEventPayloadRequest'
+      - $ref: '#/components/schemas/UpdateLocationPayloadRequest'
       - $ref: '#/components/schemas/UpdateProjectPayloadRequest'
       discriminator:
         propertyName: action
         mapping:
+          cancelEvent: '#/components/schemas/CancelEventPayloadRequest'
+          createAnalysis: '#/components/schemas/CreateAnalysisPayloadRequest'
+          createEvent: '#/components/schemas/CreateEventPayloadRequest'
           createLab: '#/components/schemas/CreateLabPayloadRequest'
+          createLocation: '#/components/schemas/CreateLocationPayloadRequest'
           createProject: '#/components/schemas/CreateProjectPayloadRequest'
+          deleteEvent: '#/components/schemas/DeleteEventPayloadRequest'
+          deleteLocation: '#/components/schemas/DeleteLocationPayloadRequest'
+          updateAnalysis: '#/components/schemas/UpdateAnalysisPayloadRequest'
+          updateEvent: '#/components/schemas/UpdateEventPayloadRequest'
+          updateLocation: '#/components/schemas/UpdateLocationPayloadRequest'
           updateProject: '#/components/schemas/UpdateProjectPayloadRequest'
     Photo:
       type: object
@@ -1053,6 +1539,27 @@ components:
           pattern: ^[0-9]{4}$
       required:
       - pin
+    PlanRecordIdRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+    PlanTargetRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+      - locationId
     PlannedSample:
       type: object
       properties:
@@ -1896,6 +2403,229 @@ components:
       - sealCode
       - toLabId
       - toUserId
+    UpdateAnalysisPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - updateAnalysis
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/UpdateAnalysisRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    UpdateAnalysisRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        matrix:
+          enum:
+          - water
+          - soil
+          - air
+          - other
+          type: string
+        bottleType:
+          type: string
+          minLength: 1
+          maxLength: 120
+        bottleCount:
+          type: integer
+          maximum: 20
+          minimum: 1
+        preservative:
+          type: string
+          maxLength: 120
+        holdTimeHours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        requiresCooling:
+          type: boolean
+        isDeleted:
+          type: boolean
+      required:
+      - id
+    UpdateEventPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - updateEvent
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/UpdateEventRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    UpdateEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        date:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+            title: Assignee ids
+          maxItems: 100
+        instructions:
+          type: string
+          maxLength: 2000
+        labInstructions:
+          type: string
+          maxLength: 2000
+        turnaroundDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+          nullable: true
+        shouldPublish:
+          type: boolean
+        addedLocationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        addedLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/AddedPlanLineRequest'
+          maxItems: 10000
+        removedLocationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        editedLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/EditedPlanLineRequest'
+          maxItems: 10000
+      required:
+      - id
+    UpdateLocationPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - updateLocation
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/UpdateLocationRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    UpdateLocationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        shortCode:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z0-9]+$
+          maxLength: 8
+        type:
+          enum:
+          - well
+          - soil_boring
+          - surface_water
+          - outfall
+          - air
+          - other
+          type: string
+        notes:
+          type: string
+          maxLength: 2000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        casingElevation:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        casingDiameter:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        wellDepth:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        screenTop:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        screenBottom:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+      required:
+      - id
     UpdateProjectPayloadRequest:
       type: object
       properties:
