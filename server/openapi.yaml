@@ -23,6 +23,44 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      description: The previous token stays valid, so a lost reply signs nobody out.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      description: Revokes every token of the calling device.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/verify:
     post:
       operationId: verifyCode
@@ -56,6 +94,26 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me:
+    get:
+      operationId: getCurrentAccount
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentAccount'
+          description: ''
         4XX:
           content:
             application/json:
@@ -134,6 +192,52 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+    put:
+      operationId: changePin
+      description: Also revokes the tokens of the user's other devices.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePinRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/pin/reset:
+    post:
+      operationId: resetPin
+      description: Takes a code from `POST /auth/code`, and revokes the tokens of
+        other devices.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetPinRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /me/profile:
     put:
       operationId: updateProfile
@@ -186,9 +290,65 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /orgs/{org_id}:
+    delete:
+      operationId: closeOrganization
+      description: Closes an organization with no project and no other member, and
+        its owner's account.
+      parameters:
+      - in: path
+        name: org_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orgs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orgs/{org_id}/devices/{device_id}/revoke:
+    post:
+      operationId: revokeDevice
+      parameters:
+      - in: path
+        name: device_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: org_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orgs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /orgs/{org_id}/invites:
     post:
       operationId: inviteUser
+      description: A repeat for the same email replaces the invitation and sends it
+        again.
       parameters:
       - in: path
         name: org_id
@@ -209,6 +369,132 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orgs/{org_id}/invites/{invitation_id}:
+    delete:
+      operationId: withdrawInvitation
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: org_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orgs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orgs/{org_id}/members/{user_id}/role:
+    put:
+      operationId: changeMemberRole
+      parameters:
+      - in: path
+        name: org_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orgs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberRoleRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orgs/{org_id}/members/{user_id}/status:
+    put:
+      operationId: changeMemberStatus
+      parameters:
+      - in: path
+        name: org_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orgs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberStatusRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /orgs/{org_id}/team:
+    get:
+      operationId: getTeam
+      parameters:
+      - in: path
+        name: org_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orgs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
         4XX:
           content:
             application/json:
@@ -512,6 +798,20 @@ components:
       - action
       - data
       - schemaVersion
+    ChangePinRequest:
+      type: object
+      properties:
+        currentPin:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+        newPin:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+      required:
+      - currentPin
+      - newPin
     CodeBlock:
       type: object
       properties:
@@ -906,6 +1206,48 @@ components:
       - poNumber
       - siteAddress
       - timeZone
+    CurrentAccount:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        role:
+          enum:
+          - owner
+          - pm
+          - tech
+          - courier
+          - lab
+          type: string
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+        hasPin:
+          type: boolean
+          readOnly: true
+        canCreateOrganization:
+          type: boolean
+          readOnly: true
+      required:
+      - canCreateOrganization
+      - displayName
+      - email
+      - hasPin
+      - id
+      - labId
+      - orgId
+      - role
     CustodyEvent:
       type: object
       properties:
@@ -1120,11 +1462,6 @@ components:
     InviteRequest:
       type: object
       properties:
-        email:
-          type: string
-          format: email
-          minLength: 1
-          maxLength: 254
         role:
           enum:
           - owner
@@ -1137,9 +1474,13 @@ components:
           type: string
           format: uuid
           nullable: true
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
       required:
       - email
-      - labId
       - role
     ItemResult:
       type: object
@@ -1389,6 +1730,89 @@ components:
       - unstableReason
       - updatedAt
       - updatedBy
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+          maxLength: 120
+        role:
+          enum:
+          - owner
+          - pm
+          - tech
+          - courier
+          - lab
+          type: string
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+        active:
+          type: boolean
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        devices:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberDevice'
+      required:
+      - active
+      - devices
+      - displayName
+      - email
+      - id
+      - labId
+      - role
+    MemberDevice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        lastSyncAt:
+          type: string
+          format: date-time
+          nullable: true
+        isSignedIn:
+          type: boolean
+      required:
+      - id
+      - isSignedIn
+      - lastSyncAt
+      - name
+    MemberRoleRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - owner
+          - pm
+          - tech
+          - courier
+          - lab
+          type: string
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - role
+    MemberStatusRequest:
+      type: object
+      properties:
+        active:
+          type: boolean
+      required:
+      - active
     Organization:
       type: object
       properties:
@@ -1445,6 +1869,7 @@ components:
       - $ref: '#/components/schemas/DeleteLocationPayloadRequest'
       - $ref: '#/components/schemas/UpdateAnalysisPayloadRequest'
       - $ref: '#/components/schemas/UpdateEventPayloadRequest'
+      - $ref: '#/components/schemas/UpdateLabPayloadRequest'
       - $ref: '#/components/schemas/UpdateLocationPayloadRequest'
       - $ref: '#/components/schemas/UpdateProjectPayloadRequest'
       discriminator:
@@ -1460,6 +1885,7 @@ components:
           deleteLocation: '#/components/schemas/DeleteLocationPayloadRequest'
           updateAnalysis: '#/components/schemas/UpdateAnalysisPayloadRequest'
           updateEvent: '#/components/schemas/UpdateEventPayloadRequest'
+          updateLab: '#/components/schemas/UpdateLabPayloadRequest'
           updateLocation: '#/components/schemas/UpdateLocationPayloadRequest'
           updateProject: '#/components/schemas/UpdateProjectPayloadRequest'
     Photo:
@@ -2017,6 +2443,20 @@ components:
       - inviterName
       - orgName
       - role
+    ResetPinRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        newPin:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+      required:
+      - code
+      - newPin
     ReviewItem:
       type: object
       properties:
@@ -2318,11 +2758,45 @@ components:
           maxLength: 254
       required:
       - email
+    SentInvitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - pm
+          - tech
+          - courier
+          - lab
+          type: string
+        labId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - email
+      - id
+      - labId
+      - role
     Session:
       type: object
       properties:
         token:
           type: string
+        issuedAt:
+          type: string
+          format: date-time
         deviceId:
           type: string
           format: uuid
@@ -2331,7 +2805,22 @@ components:
       required:
       - account
       - deviceId
+      - issuedAt
       - token
+    Team:
+      type: object
+      properties:
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/SentInvitation'
+      required:
+      - invitations
+      - members
     TransferOffer:
       type: object
       properties:
@@ -2536,6 +3025,40 @@ components:
           items:
             $ref: '#/components/schemas/EditedPlanLineRequest'
           maxItems: 10000
+      required:
+      - id
+    UpdateLabPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - updateLab
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/UpdateLabRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    UpdateLabRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        contactEmail:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
       required:
       - id
     UpdateLocationPayloadRequest:
