@@ -58,6 +58,7 @@ class Device(models.Model):
     last_sync_at = models.DateTimeField(null=True)
     # Incrementing it ends every token of this device.
     token_version = models.PositiveIntegerField(default=1)
+    is_signed_in = models.BooleanField(default=True)
 
     class Meta:
         constraints = (
@@ -77,12 +78,17 @@ class Invitation(Record):
 
 
 class EmailCode(models.Model):
-    """The current one-time code of an address, with the counters that limit it."""
+    """The latest unused one-time code of an address."""
 
     email = models.EmailField(primary_key=True)
-    # Empty once the code has been used.
-    code_hash = models.CharField(max_length=64, blank=True)
+    code_hash = models.CharField(max_length=64)
     issued_at = models.DateTimeField(default=timezone.now)
     attempt_count = models.PositiveSmallIntegerField(default=0)
+
+
+class RequestCounter(models.Model):
+    """A rate limit in a lockable row. Parallel requests can exceed a cache-based throttle."""
+
+    key = models.TextField(primary_key=True)
     window_started_at = models.DateTimeField(default=timezone.now)
-    window_request_count = models.PositiveSmallIntegerField(default=0)
+    request_count = models.PositiveSmallIntegerField(default=0)

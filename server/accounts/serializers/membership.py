@@ -1,7 +1,8 @@
+from django.conf import settings
 from rest_framework import serializers
 
-from accounts.models import Role
-from accounts.serializers.fields import LowercaseEmailField
+from accounts.models import Role, User
+from accounts.serializers.sessions import AccountSerializer
 from common.limits import MAX_NAME_LENGTH
 from common.serializers import ApiSerializer
 
@@ -14,10 +15,11 @@ class ProfileSerializer(ApiSerializer):
     display_name = serializers.CharField(max_length=MAX_NAME_LENGTH)
 
 
-class InviteSerializer(ApiSerializer):
-    email = LowercaseEmailField()
-    role = serializers.ChoiceField(Role.choices)
-    lab_id = serializers.UUIDField(allow_null=True)
+class CurrentAccountSerializer(AccountSerializer):
+    can_create_organization = serializers.SerializerMethodField("get_can_create_organization")
+
+    def get_can_create_organization(self, user: User) -> bool:
+        return user.org_id is None and bool(settings.ALLOW_NEW_ORGANIZATIONS)
 
 
 class ReceivedInvitationSerializer(ApiSerializer):

@@ -2,9 +2,9 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from accounts.models import Role, User
-from accounts.serializers.fields import EmailCodeField, LowercaseEmailField, PinField
+from accounts.serializers.fields import EmailCodeField, LowercaseEmailField
 from common.limits import MAX_NAME_LENGTH
-from common.serializers import ApiSerializer
+from common.serializers import ApiSerializer, UtcDateTimeField
 
 
 class AccountSerializer(ApiSerializer):
@@ -33,9 +33,6 @@ class VerifyCodeSerializer(SendCodeSerializer):
 
 class SessionSerializer(ApiSerializer):
     token = serializers.CharField()
+    issued_at = UtcDateTimeField()
     device_id = serializers.UUIDField()
     account = AccountSerializer()
-
-
-class PinSerializer(ApiSerializer):
-    pin = PinField()

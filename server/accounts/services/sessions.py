@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from django.db.models import F, QuerySet
+
 from accounts.models import Device, User
 from accounts.services.email_codes import consume_code
 from common.errors import ApiError
@@ -11,6 +13,16 @@ def sign_in_device(email: str, code: str, installation_id: UUID, device_name: st
     if not user.is_active:
         raise ApiError(403, "account_deactivated", "The user is deactivated.")
     device, _ = Device.objects.update_or_create(
-        user=user, installation_id=installation_id, defaults={"name": device_name}
+        user=user,
+        installation_id=installation_id,
+        defaults={"name": device_name, "is_signed_in": True},
     )
     return device
+
+
+def revoke_tokens(devices: QuerySet[Device]) -> None:
+    devices.update(token_version=F("token_version") + 1, is_signed_in=False)
+
+
+def sign_out_device(device: Device) -> None:
+    revoke_tokens(Device.objects.filter(id=device.id))

@@ -6,20 +6,27 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
-from accounts.models import Invitation
-from accounts.permissions import IsOwnerOfPathOrganization, get_org_id
+from accounts.permissions import get_org_id
+from accounts.selectors import select_received_invitations
 from accounts.serializers.membership import (
     CreateOrganizationSerializer,
-    InviteSerializer,
+    CurrentAccountSerializer,
     ProfileSerializer,
     ReceivedInvitationSerializer,
 )
 from accounts.serializers.sessions import AccountSerializer
-from accounts.services.invitations import invite_user
 from accounts.services.membership import accept_invitation, create_organization
 from changes.unit_of_work import open_unit_of_work
 from common.serializers import validate_input
 from common.views import describe_endpoint
+
+
+class CurrentAccountView(APIView):
+    permission_classes = (IsAuthenticated,)
+
+    @describe_endpoint("getCurrentAccount", response=CurrentAccountSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(CurrentAccountSerializer(get_request_user(request)).data)
 
 
 class ProfileView(APIView):
@@ -43,22 +50,12 @@ class OrganizationsView(APIView):
         return Response(AccountSerializer(user).data)
 
 
-class InvitesView(APIView):
-    permission_classes = (IsOwnerOfPathOrganization,)
-
-    @describe_endpoint("inviteUser", request=InviteSerializer)
-    def post(self, request: Request, org_id: UUID) -> Response:
-        invite_user(get_request_user(request), **validate_input(InviteSerializer, request.data))
-        return Response(status=204)
-
-
 class ReceivedInvitationsView(APIView):
     permission_classes = (IsAuthenticated,)
 
     @describe_endpoint("listReceivedInvitations", response=ReceivedInvitationSerializer(many=True))
     def get(self, request: Request) -> Response:
-        invitations = Invitation.objects.filter(email=get_request_user(request).email)
-        invitations = invitations.select_related("org", "invited_by").order_by("-created_at")
+        invitations = select_received_invitations(get_request_user(request))
         return Response(ReceivedInvitationSerializer(invitations, many=True).data)
 
 

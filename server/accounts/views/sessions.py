@@ -1,24 +1,29 @@
+from django.utils import timezone
+from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.authentication import get_request_user, issue_session_token
+from accounts.authentication import get_request_device, issue_session_token
 from accounts.models import Device
 from accounts.serializers.sessions import (
-    PinSerializer,
     SendCodeSerializer,
     SessionSerializer,
     VerifyCodeSerializer,
 )
 from accounts.services.email_codes import send_code
-from accounts.services.pins import confirm_pin
-from accounts.services.sessions import sign_in_device
+from accounts.services.sessions import sign_in_device, sign_out_device
 from common.serializers import validate_input
 from common.views import describe_endpoint
 
 
 def build_session_response(device: Device) -> Response:
-    session = {"token": issue_session_token(device), "device_id": device.id, "account": device.user}
+    session = {
+        "token": issue_session_token(device),
+        "issued_at": timezone.now(),
+        "device_id": device.id,
+        "account": device.user,
+    }
     return Response(SessionSerializer(session).data)
 
 
@@ -42,9 +47,20 @@ class VerifyCodeView(PublicView):
         return build_session_response(sign_in_device(**data))
 
 
-class PinView(APIView):
-    @describe_endpoint("confirmPin", request=PinSerializer)
+class RefreshView(APIView):
+    permission_classes = (IsAuthenticated,)
+
+    @describe_endpoint("refreshSession", response=SessionSerializer)
     def post(self, request: Request) -> Response:
-        """Sets the user's first PIN, or checks the existing one."""
-        confirm_pin(get_request_user(request).id, **validate_input(PinSerializer, request.data))
+        """The previous token stays valid, so a lost reply signs nobody out."""
+        return build_session_response(get_request_device(request))
+
+
+class SignOutView(APIView):
+    permission_classes = (IsAuthenticated,)
+
+    @describe_endpoint("signOut")
+    def post(self, request: Request) -> Response:
+        """Revokes every token of the calling device."""
+        sign_out_device(get_request_device(request))
         return Response(status=204)
