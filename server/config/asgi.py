@@ -6,8 +6,14 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 django_application = get_asgi_application()
 
 # These modules can be imported only after Django has loaded its apps.
-from channels.routing import ProtocolTypeRouter
+from channels.routing import ProtocolTypeRouter, URLRouter
 
 from common.request_body import RequestBodyMiddleware
+from monitor.routing import websocket_urlpatterns
 
-application = ProtocolTypeRouter({"http": RequestBodyMiddleware(django_application)})
+application = ProtocolTypeRouter(
+    {
+        "http": RequestBodyMiddleware(django_application),
+        "websocket": URLRouter(websocket_urlpatterns),
+    }
+)

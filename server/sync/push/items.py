@@ -12,7 +12,7 @@ from changes.registry import ACTIONS, Action, ActionData
 from changes.unit_of_work import MissingRecordError, UnitOfWork
 from common.errors import ApiError, ForbiddenError, convert_validation_error
 from reviews.models import ReviewKind
-from reviews.services import flag_for_review
+from reviews.services import flag_for_review, withdraw_review_item
 from sync.models import ItemState, PushedItem
 from sync.push.serializers import PayloadEnvelopeSerializer
 
@@ -61,6 +61,8 @@ def get_action_name(item: PushedItem) -> str | None:
 
 
 def refuse_item(work: UnitOfWork, item: PushedItem, error: ApiError) -> ItemResult:
+    if item.state == ItemState.DEFERRED:
+        withdraw_review_item(work, ReviewKind.ITEM_DEFERRED, item.item_id)
     item.state = ItemState.REFUSED
     flag_for_review(
         work,
@@ -92,6 +94,9 @@ def apply_item(work: UnitOfWork, item: PushedItem, payload: ValidPayload | ApiEr
         return ItemResult(item.item_id, 202)
     except ApiError as error:
         return refuse_item(work, item, error)
+    if item.state in (ItemState.REFUSED, ItemState.DEFERRED):
+        withdraw_review_item(work, ReviewKind.ITEM_REFUSED, item.item_id)
+        withdraw_review_item(work, ReviewKind.ITEM_DEFERRED, item.item_id)
     item.state = ItemState.APPLIED
     return ItemResult(item.item_id, 201)
 

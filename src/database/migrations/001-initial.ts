@@ -20,7 +20,7 @@ ${defineRecordTable('samplingEvents', ['projectId', 'date'], ['status'])}
 ${defineRecordTable('plannedSamples', ['eventId', 'locationId'])}
 ${defineRecordTable('locationVisits', ['eventId', 'locationId'])}
 ${defineRecordTable('sampleSets', ['eventId', 'locationId'])}
-${defineRecordTable('samples', ['eventId'], ['sampleSetId'], ['code'])}
+${defineRecordTable('samples', ['eventId'], ['sampleSetId', 'voidReason'], ['plannedSampleId', 'voidReason'], ['code'])}
 ${defineRecordTable('labelPrints', ['code'])}
 ${defineRecordTable('readings', ['eventId', 'locationId'], ['locationId', 'takenAt'])}
 ${defineRecordTable('photos', ['eventId', 'locationId'])}
@@ -63,6 +63,19 @@ CREATE TABLE codeBlocks (
   overflowCount INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (projectId, firstSequence)
 );
+
+-- One row for each photo file that this phone holds. epoch is the server's epoch at upload.
+CREATE TABLE photoUploads (
+  id TEXT PRIMARY KEY,
+  summary TEXT NOT NULL,
+  createdAt TEXT NOT NULL,
+  state TEXT NOT NULL DEFAULT 'pending' CHECK (state IN ('pending', 'failed', 'uploaded')),
+  refusalCount INTEGER NOT NULL DEFAULT 0,
+  errorCode TEXT,
+  uploadedAt TEXT,
+  epoch TEXT
+);
+CREATE INDEX photoUploads_state ON photoUploads (state, uploadedAt);
 
 CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL);
 `;
