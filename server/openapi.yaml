@@ -501,6 +501,141 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /photos/{photo_id}:
+    get:
+      operationId: getPhoto
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    put:
+      operationId: uploadPhoto
+      description: Stores the image of an `addPhoto` item that the same user pushed.
+        It is repeatable.
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      requestBody:
+        content:
+          image/jpeg:
+            schema:
+              type: string
+              format: binary
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /photos/{photo_id}/thumbnail:
+    get:
+      operationId: getThumbnail
+      parameters:
+      - in: path
+        name: photo_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /projects/{project_id}/archive-subscription:
+    put:
+      operationId: subscribeToArchive
+      description: Whether the caller's pulls include the records of a project while
+        it is archived.
+      parameters:
+      - in: path
+        name: project_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: unsubscribeFromArchive
+      description: Whether the caller's pulls include the records of a project while
+        it is archived.
+      parameters:
+      - in: path
+        name: project_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /sync/pull:
     get:
       operationId: pullChanges
@@ -604,6 +739,77 @@ components:
       - labId
       - orgId
       - role
+    AddPhotoPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - addPhoto
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/AddPhotoRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    AddPhotoRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        caption:
+          type: string
+          maxLength: 2000
+        sha256:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        takenAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+      required:
+      - accuracyM
+      - caption
+      - eventId
+      - id
+      - isLowAccuracy
+      - lat
+      - locationId
+      - lon
+      - sha256
+      - takenAt
     AddedPlanLineRequest:
       type: object
       properties:
@@ -1379,6 +1585,31 @@ components:
       - action
       - data
       - schemaVersion
+    DeletePhotoPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - deletePhoto
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/DeletePhotoRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    DeletePhotoRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     EditedPlanLineRequest:
       type: object
       properties:
@@ -1859,6 +2090,7 @@ components:
       - points
     PayloadRequest:
       oneOf:
+      - $ref: '#/components/schemas/AddPhotoPayloadRequest'
       - $ref: '#/components/schemas/CancelEventPayloadRequest'
       - $ref: '#/components/schemas/CreateAnalysisPayloadRequest'
       - $ref: '#/components/schemas/CreateEventPayloadRequest'
@@ -1867,7 +2099,10 @@ components:
       - $ref: '#/components/schemas/CreateProjectPayloadRequest'
       - $ref: '#/components/schemas/DeleteEventPayloadRequest'
       - $ref: '#/components/schemas/DeleteLocationPayloadRequest'
+      - $ref: '#/components/schemas/DeletePhotoPayloadRequest'
+      - $ref: '#/components/schemas/ResolveReviewItemPayloadRequest'
       - $ref: '#/components/schemas/UpdateAnalysisPayloadRequest'
+      - $ref: '#/components/schemas/UpdateCaptionPayloadRequest'
       - $ref: '#/components/schemas/UpdateEventPayloadRequest'
       - $ref: '#/components/schemas/UpdateLabPayloadRequest'
       - $ref: '#/components/schemas/UpdateLocationPayloadRequest'
@@ -1875,6 +2110,7 @@ components:
       discriminator:
         propertyName: action
         mapping:
+          addPhoto: '#/components/schemas/AddPhotoPayloadRequest'
           cancelEvent: '#/components/schemas/CancelEventPayloadRequest'
           createAnalysis: '#/components/schemas/CreateAnalysisPayloadRequest'
           createEvent: '#/components/schemas/CreateEventPayloadRequest'
@@ -1883,7 +2119,10 @@ components:
           createProject: '#/components/schemas/CreateProjectPayloadRequest'
           deleteEvent: '#/components/schemas/DeleteEventPayloadRequest'
           deleteLocation: '#/components/schemas/DeleteLocationPayloadRequest'
+          deletePhoto: '#/components/schemas/DeletePhotoPayloadRequest'
+          resolveReviewItem: '#/components/schemas/ResolveReviewItemPayloadRequest'
           updateAnalysis: '#/components/schemas/UpdateAnalysisPayloadRequest'
+          updateCaption: '#/components/schemas/UpdateCaptionPayloadRequest'
           updateEvent: '#/components/schemas/UpdateEventPayloadRequest'
           updateLab: '#/components/schemas/UpdateLabPayloadRequest'
           updateLocation: '#/components/schemas/UpdateLocationPayloadRequest'
@@ -1942,11 +2181,14 @@ components:
           nullable: true
         isLowAccuracy:
           type: boolean
+        isDeleted:
+          type: boolean
       required:
       - accuracyM
       - caption
       - eventId
       - id
+      - isDeleted
       - isLowAccuracy
       - lat
       - locationId
@@ -2457,6 +2699,36 @@ components:
       required:
       - code
       - newPin
+    ResolveReviewItemPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - resolveReviewItem
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/ResolveReviewItemRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    ResolveReviewItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        resolutionNote:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - id
+      - resolutionNote
     ReviewItem:
       type: object
       properties:
@@ -2948,6 +3220,35 @@ components:
         isDeleted:
           type: boolean
       required:
+      - id
+    UpdateCaptionPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - updateCaption
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/UpdateCaptionRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    UpdateCaptionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        caption:
+          type: string
+          maxLength: 2000
+      required:
+      - caption
       - id
     UpdateEventPayloadRequest:
       type: object
