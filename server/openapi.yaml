@@ -739,6 +739,74 @@ components:
       - labId
       - orgId
       - role
+    AddFieldLocationPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - addFieldLocation
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/AddFieldLocationRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    AddFieldLocationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+        addedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        shortCode:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z0-9]+$
+          maxLength: 8
+        type:
+          enum:
+          - well
+          - soil_boring
+          - surface_water
+          - outfall
+          - air
+          - other
+          type: string
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+      required:
+      - addedAt
+      - eventId
+      - id
+      - lat
+      - lon
+      - name
+      - shortCode
+      - type
     AddPhotoPayloadRequest:
       type: object
       properties:
@@ -1036,6 +1104,205 @@ components:
       - firstSequence
       - lastSequence
       - projectId
+    CollectedDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        code:
+          type: string
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        sampleSetName:
+          type: string
+          maxLength: 200
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        locationName:
+          type: string
+          nullable: true
+          maxLength: 120
+        matrix:
+          enum:
+          - water
+          - soil
+          - air
+          - other
+          type: string
+        qcType:
+          enum:
+          - none
+          - trip_blank
+          - field_blank
+          - equipment_blank
+          - field_duplicate
+          - ms_msd
+          type: string
+        depthTop:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        depthBottom:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        bottleType:
+          type: string
+          maxLength: 120
+        preservative:
+          type: string
+          maxLength: 120
+        analyses:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 30
+        nonce:
+          type: string
+          format: uuid
+          nullable: true
+          description: Random, so that redacted values cannot be found by testing
+            the hash.
+      required:
+      - accuracyM
+      - analyses
+      - bottleType
+      - code
+      - depthBottom
+      - depthTop
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - locationId
+      - locationName
+      - matrix
+      - nonce
+      - preservative
+      - qcType
+      - sampleSetName
+      - schemaVersion
+      - toUserName
+    CollectedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - collected
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/CollectedDetails'
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
     Cooler:
       type: object
       properties:
@@ -1127,6 +1394,149 @@ components:
       required:
       - lat
       - lon
+    CorrectedDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        correctedEventId:
+          type: string
+          format: uuid
+        field:
+          enum:
+          - collectedAt
+          type: string
+        oldValue:
+          type: string
+          format: date-time
+        newValue:
+          type: string
+          format: date-time
+      required:
+      - accuracyM
+      - correctedEventId
+      - field
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - newValue
+      - oldValue
+      - schemaVersion
+      - toUserName
+    CorrectedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - corrected
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/CorrectedDetails'
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
     CreateAnalysisPayloadRequest:
       type: object
       properties:
@@ -1455,102 +1865,28 @@ components:
       - orgId
       - role
     CustodyEvent:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        subjectType:
-          enum:
-          - sample
-          - cooler
-          type: string
-        subjectId:
-          type: string
-          format: uuid
-        type:
-          enum:
-          - collected
-          - packed
-          - unpacked
-          - sealed
-          - shipped
-          - relinquished_received
-          - lab_received
-          - rejected
-          - corrected
-          type: string
-        fromUserId:
-          type: string
-          format: uuid
-          nullable: true
-        toUserId:
-          type: string
-          format: uuid
-          nullable: true
-        deviceTime:
-          type: string
-          format: date-time
-        gpsTime:
-          type: string
-          format: date-time
-          nullable: true
-        lat:
-          type: number
-          format: double
-          maximum: 90
-          minimum: -90
-          nullable: true
-        lon:
-          type: number
-          format: double
-          maximum: 180
-          minimum: -180
-          nullable: true
-        accuracyM:
-          type: number
-          format: double
-          maximum: 1000000000.0
-          minimum: -1000000000.0
-          nullable: true
-        prevEventId:
-          type: string
-          format: uuid
-          nullable: true
-        prevHash:
-          type: string
-          maxLength: 64
-        hash:
-          type: string
-          maxLength: 64
-        note:
-          type: string
-          maxLength: 2000
-        details:
-          type: object
-          additionalProperties: {}
-        syncedAt:
-          type: string
-          format: date-time
-          nullable: true
-      required:
-      - accuracyM
-      - details
-      - deviceTime
-      - fromUserId
-      - gpsTime
-      - hash
-      - id
-      - lat
-      - lon
-      - note
-      - prevEventId
-      - prevHash
-      - subjectId
-      - subjectType
-      - syncedAt
-      - toUserId
-      - type
+      oneOf:
+      - $ref: '#/components/schemas/CollectedEvent'
+      - $ref: '#/components/schemas/PackedEvent'
+      - $ref: '#/components/schemas/UnpackedEvent'
+      - $ref: '#/components/schemas/SealedEvent'
+      - $ref: '#/components/schemas/ShippedEvent'
+      - $ref: '#/components/schemas/TransferEvent'
+      - $ref: '#/components/schemas/ReceiptEvent'
+      - $ref: '#/components/schemas/RejectedEvent'
+      - $ref: '#/components/schemas/CorrectedEvent'
+      discriminator:
+        propertyName: type
+        mapping:
+          collected: '#/components/schemas/CollectedEvent'
+          packed: '#/components/schemas/PackedEvent'
+          unpacked: '#/components/schemas/UnpackedEvent'
+          sealed: '#/components/schemas/SealedEvent'
+          shipped: '#/components/schemas/ShippedEvent'
+          relinquished_received: '#/components/schemas/TransferEvent'
+          lab_received: '#/components/schemas/ReceiptEvent'
+          rejected: '#/components/schemas/RejectedEvent'
+          corrected: '#/components/schemas/CorrectedEvent'
     DeleteEventPayloadRequest:
       type: object
       properties:
@@ -1690,6 +2026,31 @@ components:
       required:
       - code
       - message
+    FinishEventPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - finishEvent
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/FinishEventRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    FinishEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     InviteRequest:
       type: object
       properties:
@@ -2088,8 +2449,139 @@ components:
       required:
       - isClosed
       - points
+    PackedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - packed
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/PackingDetails'
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
+    PackingDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        coolerId:
+          type: string
+          format: uuid
+      required:
+      - accuracyM
+      - coolerId
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - schemaVersion
+      - toUserName
     PayloadRequest:
       oneOf:
+      - $ref: '#/components/schemas/AddFieldLocationPayloadRequest'
       - $ref: '#/components/schemas/AddPhotoPayloadRequest'
       - $ref: '#/components/schemas/CancelEventPayloadRequest'
       - $ref: '#/components/schemas/CreateAnalysisPayloadRequest'
@@ -2100,6 +2592,7 @@ components:
       - $ref: '#/components/schemas/DeleteEventPayloadRequest'
       - $ref: '#/components/schemas/DeleteLocationPayloadRequest'
       - $ref: '#/components/schemas/DeletePhotoPayloadRequest'
+      - $ref: '#/components/schemas/FinishEventPayloadRequest'
       - $ref: '#/components/schemas/ResolveReviewItemPayloadRequest'
       - $ref: '#/components/schemas/UpdateAnalysisPayloadRequest'
       - $ref: '#/components/schemas/UpdateCaptionPayloadRequest'
@@ -2107,9 +2600,11 @@ components:
       - $ref: '#/components/schemas/UpdateLabPayloadRequest'
       - $ref: '#/components/schemas/UpdateLocationPayloadRequest'
       - $ref: '#/components/schemas/UpdateProjectPayloadRequest'
+      - $ref: '#/components/schemas/UpdateVisitPayloadRequest'
       discriminator:
         propertyName: action
         mapping:
+          addFieldLocation: '#/components/schemas/AddFieldLocationPayloadRequest'
           addPhoto: '#/components/schemas/AddPhotoPayloadRequest'
           cancelEvent: '#/components/schemas/CancelEventPayloadRequest'
           createAnalysis: '#/components/schemas/CreateAnalysisPayloadRequest'
@@ -2120,6 +2615,7 @@ components:
           deleteEvent: '#/components/schemas/DeleteEventPayloadRequest'
           deleteLocation: '#/components/schemas/DeleteLocationPayloadRequest'
           deletePhoto: '#/components/schemas/DeletePhotoPayloadRequest'
+          finishEvent: '#/components/schemas/FinishEventPayloadRequest'
           resolveReviewItem: '#/components/schemas/ResolveReviewItemPayloadRequest'
           updateAnalysis: '#/components/schemas/UpdateAnalysisPayloadRequest'
           updateCaption: '#/components/schemas/UpdateCaptionPayloadRequest'
@@ -2127,6 +2623,7 @@ components:
           updateLab: '#/components/schemas/UpdateLabPayloadRequest'
           updateLocation: '#/components/schemas/UpdateLocationPayloadRequest'
           updateProject: '#/components/schemas/UpdateProjectPayloadRequest'
+          updateVisit: '#/components/schemas/UpdateVisitPayloadRequest'
     Photo:
       type: object
       properties:
@@ -2662,6 +3159,162 @@ components:
       - unit
       - value
       - voidReason
+    ReceiptDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        labId:
+          type: string
+          format: uuid
+        sealCode:
+          type: string
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        isSealScanned:
+          type: boolean
+        isSealIntact:
+          type: boolean
+        temperatureC:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+        isIcePresent:
+          type: boolean
+        rejectedSamples:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedSample'
+          maxItems: 500
+      required:
+      - accuracyM
+      - fromUserName
+      - isIcePresent
+      - isLowAccuracy
+      - isMockLocation
+      - isSealIntact
+      - isSealScanned
+      - labId
+      - rejectedSamples
+      - schemaVersion
+      - sealCode
+      - temperatureC
+      - toUserName
+    ReceiptEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - lab_received
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/ReceiptDetails'
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
     ReceivedInvitation:
       type: object
       properties:
@@ -2685,6 +3338,189 @@ components:
       - inviterName
       - orgName
       - role
+    RejectedDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        reason:
+          enum:
+          - seal_opened
+          - voided
+          type: string
+        sealCode:
+          type: string
+          nullable: true
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+      required:
+      - accuracyM
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - reason
+      - schemaVersion
+      - sealCode
+      - toUserName
+    RejectedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - rejected
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/RejectedDetails'
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
+    RejectedSample:
+      type: object
+      properties:
+        code:
+          type: string
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        reason:
+          enum:
+          - broken
+          - missing
+          - headspace
+          - mislabeled
+          type: string
+      required:
+      - code
+      - reason
+    RelinquishedPosition:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+      required:
+      - accuracyM
+      - isLowAccuracy
+      - lat
+      - lon
     ResetPinRequest:
       type: object
       properties:
@@ -3020,6 +3856,196 @@ components:
       - status
       - turnaroundDays
       - updatedAt
+    SealedDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        sealCode:
+          type: string
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        packTempC:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+          nullable: true
+        labId:
+          type: string
+          format: uuid
+        labName:
+          type: string
+          maxLength: 120
+        instructions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SealedInstructions'
+          maxItems: 500
+        samples:
+          type: array
+          items:
+            $ref: '#/components/schemas/SealedSample'
+          maxItems: 500
+      required:
+      - accuracyM
+      - fromUserName
+      - instructions
+      - isLowAccuracy
+      - isMockLocation
+      - labId
+      - labName
+      - packTempC
+      - samples
+      - schemaVersion
+      - sealCode
+      - toUserName
+    SealedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - sealed
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/SealedDetails'
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
+    SealedInstructions:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        labInstructions:
+          type: string
+          maxLength: 2000
+        turnaroundDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+          nullable: true
+      required:
+      - eventId
+      - labInstructions
+      - turnaroundDays
+    SealedSample:
+      type: object
+      properties:
+        code:
+          type: string
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        collectedHash:
+          type: string
+          nullable: true
+          pattern: ^[0-9a-f]{64}$
+      required:
+      - code
+      - collectedHash
     SendCodeRequest:
       type: object
       properties:
@@ -3079,6 +4105,144 @@ components:
       - deviceId
       - issuedAt
       - token
+    ShippedDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        offerId:
+          type: string
+          format: uuid
+        carrier:
+          type: string
+          maxLength: 120
+        trackingNumber:
+          type: string
+          maxLength: 120
+      required:
+      - accuracyM
+      - carrier
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - offerId
+      - schemaVersion
+      - toUserName
+      - trackingNumber
+    ShippedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - shipped
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/ShippedDetails'
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
     Team:
       type: object
       properties:
@@ -3093,6 +4257,148 @@ components:
       required:
       - invitations
       - members
+    TransferDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        offerId:
+          type: string
+          format: uuid
+        sealCode:
+          type: string
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        relinquishedAt:
+          type: string
+          format: date-time
+        relinquishedPosition:
+          $ref: '#/components/schemas/RelinquishedPosition'
+      required:
+      - accuracyM
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - offerId
+      - relinquishedAt
+      - relinquishedPosition
+      - schemaVersion
+      - sealCode
+      - toUserName
+    TransferEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - relinquished_received
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/TransferDetails'
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
     TransferOffer:
       type: object
       properties:
@@ -3164,6 +4470,99 @@ components:
       - sealCode
       - toLabId
       - toUserId
+    UnpackedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - unpacked
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/PackingDetails'
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - syncedAt
+      - toUserId
+      - type
     UpdateAnalysisPayloadRequest:
       type: object
       properties:
@@ -3508,6 +4907,71 @@ components:
           type: boolean
       required:
       - id
+    UpdateVisitPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - updateVisit
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/UpdateVisitRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    UpdateVisitRequest:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        outcome:
+          enum:
+          - open
+          - done
+          - not_sampled
+          type: string
+        outcomeReason:
+          type: string
+          maxLength: 2000
+        observations:
+          type: string
+          maxLength: 2000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+      required:
+      - eventId
+      - locationId
+      - updatedAt
     User:
       type: object
       properties:
