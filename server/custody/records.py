@@ -1,9 +1,7 @@
 """The custody records that phones pull."""
 
-from rest_framework import serializers
-
 from common.models import POSITION_FIELD_NAMES
-from common.serializers import RecordSerializer, UtcDateTimeField
+from common.serializers import RecordSerializer
 from custody.models import Cooler, CustodyEvent, TransferOffer
 
 
@@ -28,13 +26,11 @@ class CoolerSerializer(RecordSerializer):
         )
 
 
+# `custody.serializers.events` describes it in the OpenAPI file, as a union by `type`.
 class CustodyEventSerializer(RecordSerializer):
-    details = serializers.DictField()
-    synced_at = UtcDateTimeField(allow_null=True)
-
     class Meta:
         model = CustodyEvent
-        fields = (
+        fields: tuple[str, ...] = (
             "id",
             "subject_type",
             "subject_id",

@@ -1,0 +1,3 @@
+from custody.serializers import events
+
+__all__ = ["events"]
