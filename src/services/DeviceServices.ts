@@ -8,6 +8,7 @@ import type { DatePickerProps } from './datePicker/DatePicker';
 import type { DocumentPrinter, FilePicker, FileSharer, FileStore } from './files/Files';
 import type { Haptics } from './haptics/Haptics';
 import type { LocationProvider } from './location/LocationProvider';
+import type { MapViewProps } from './map/MapView';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { ImageResizer, PhotoLibrary } from './photos/Photos';
 import type { SecureStore } from './secureStore/SecureStore';
@@ -33,4 +34,5 @@ export interface DeviceServices {
   documentPrinter: DocumentPrinter;
   haptics: Haptics;
   DatePicker: ComponentType<DatePickerProps>;
+  MapView: ComponentType<MapViewProps>;
 }

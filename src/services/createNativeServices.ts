@@ -10,6 +10,7 @@ import { expoFileSharer } from './files/expoFileSharer';
 import { expoFileStore } from './files/expoFileStore';
 import { expoHaptics } from './haptics/expoHaptics';
 import { expoLocation } from './location/expoLocation';
+import { createMapLibreView } from './map/mapLibreView';
 import { netInfoMonitor } from './network/netInfoMonitor';
 import { expoImageResizer } from './photos/expoImageResizer';
 import { expoPhotoLibrary } from './photos/expoPhotoLibrary';
@@ -36,5 +37,6 @@ export function createNativeServices(apiUrl: string): DeviceServices {
     documentPrinter: expoDocumentPrinter,
     haptics: expoHaptics,
     DatePicker: NativeDatePicker,
+    MapView: createMapLibreView(expoFileStore),
   };
 }

@@ -10,6 +10,7 @@ import type { DeviceServices } from '../../src/services/DeviceServices';
 import { createMemoryDatabases } from './databases';
 import { createFakeDatePicker } from './datePicker';
 import { createFakeFilePicker, createFakeFileSharer, createFakeFileStore } from './files';
+import { createFakeMapView } from './map';
 import { createPortableFakes } from './portableServices';
 import { createFakeSecureStore } from './system';
 
@@ -47,6 +48,7 @@ export function createFakeServices(apiUrl: string) {
     filePicker: createFakeFilePicker(files),
     fileSharer: createFakeFileSharer(files),
     DatePicker: createFakeDatePicker(),
+    MapView: createFakeMapView(),
   } satisfies DeviceServices;
 }
 

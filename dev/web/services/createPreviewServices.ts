@@ -7,6 +7,7 @@ import { createPortableFakes } from '../../../test/fakes/portableServices';
 import { API_PORT } from '../../ports';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFilePicker, browserFileSharer, browserFileStore } from './browserFiles';
+import { BrowserMapView } from './BrowserMapView';
 import { drawPhoto } from './drawPhoto';
 
 const GPS_INTERVAL_MS = 5000;
@@ -37,5 +38,6 @@ export function createPreviewServices(): PreviewServices {
     filePicker: browserFilePicker,
     fileSharer: browserFileSharer,
     DatePicker: BrowserDatePicker,
+    MapView: BrowserMapView,
   };
 }

@@ -1,0 +1,97 @@
+import type { Coordinates } from '../position';
+import { containsPoint, createProjection, type Point, type Viewport } from './viewport';
+
+export type PinStatus = 'pending' | 'in_progress' | 'done' | 'not_sampled';
+
+export interface MapPin {
+  id: string;
+  name: string;
+  lat: number | null;
+  lon: number | null;
+  status?: PinStatus;
+}
+
+export type LocatedPin = MapPin & Coordinates;
+
+interface PinLayout {
+  /** Full pins. None overlaps another. */
+  markers: { pin: LocatedPin; hasName: boolean }[];
+  /** The other pins in and around the view, at most one for each grid cell. */
+  dots: LocatedPin[];
+}
+
+/** `x` and `y` are the center. */
+type Box = Point & { width: number; height: number };
+
+export const PIN_SIZE = 26;
+export const NAME_HEIGHT = 16;
+
+const MAX_MARKER_COUNT = 30;
+const CROWDED_MARKER_GAP = 24;
+const DOT_CELL_SIZE = 8;
+const DOT_MARGIN = 150;
+const TOUCH_RADIUS = 24;
+
+export function isLocatedPin(pin: MapPin): pin is LocatedPin {
+  return pin.lat !== null && pin.lon !== null;
+}
+
+export function getNameWidth(name: string): number {
+  return Math.min(name.length * 8 + 14, 104);
+}
+
+function hasOverlap(box: Box, others: Box[], gap: number): boolean {
+  return others.some(
+    (other) =>
+      Math.abs(box.x - other.x) < (box.width + other.width) / 2 + gap &&
+      Math.abs(box.y - other.y) < (box.height + other.height) / 2 + gap,
+  );
+}
+
+/** Selects what to draw. The size of the result depends on `viewport`, not on the pin count. */
+export function layOutPins(pins: readonly LocatedPin[], viewport: Viewport): PinLayout {
+  const projectCoordinates = createProjection(viewport);
+  const candidates = [
+    ...pins.filter((pin) => pin.status === 'in_progress'),
+    ...pins.filter((pin) => pin.status !== 'in_progress'),
+  ]
+    .map((pin) => ({ pin, point: projectCoordinates(pin) }))
+    .filter(({ point }) => containsPoint(viewport, point, DOT_MARGIN));
+  const visibleCount = candidates.filter(({ point }) => containsPoint(viewport, point)).length;
+  // In a crowded view, a few separated markers leave the dots visible.
+  const gap = visibleCount > MAX_MARKER_COUNT ? CROWDED_MARKER_GAP : -2;
+  const markers: PinLayout['markers'] = [];
+  const occupiedBoxes: Box[] = [];
+  const dotsByCell = new Map<string, LocatedPin>();
+
+  for (const { pin, point } of candidates) {
+    const cell = `${Math.round(point.x / DOT_CELL_SIZE)},${Math.round(point.y / DOT_CELL_SIZE)}`;
+    if (dotsByCell.has(cell)) continue;
+    const pinBox = { ...point, width: PIN_SIZE, height: PIN_SIZE };
+    const isEligible = markers.length < MAX_MARKER_COUNT && containsPoint(viewport, point);
+    if (!isEligible || hasOverlap(pinBox, occupiedBoxes, gap)) {
+      dotsByCell.set(cell, pin);
+      continue;
+    }
+    const nameY = point.y + (PIN_SIZE + NAME_HEIGHT) / 2;
+    const nameBox = { x: point.x, y: nameY, width: getNameWidth(pin.name), height: NAME_HEIGHT };
+    const hasName = !hasOverlap(nameBox, occupiedBoxes, -3);
+    occupiedBoxes.push(pinBox, ...(hasName ? [nameBox] : []));
+    markers.push({ pin, hasName });
+  }
+  return { markers, dots: [...dotsByCell.values()] };
+}
+
+/** Returns the pins under a finger at `position`. */
+export function listTouchedPins(
+  pins: readonly LocatedPin[],
+  viewport: Viewport,
+  position: Coordinates,
+): LocatedPin[] {
+  const projectCoordinates = createProjection(viewport);
+  const touch = projectCoordinates(position);
+  return pins.filter((pin) => {
+    const { x, y } = projectCoordinates(pin);
+    return Math.hypot(x - touch.x, y - touch.y) <= TOUCH_RADIUS;
+  });
+}
