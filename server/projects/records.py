@@ -14,6 +14,20 @@ from projects.models import (
     SamplingEvent,
 )
 
+LOCATION_FORM_FIELD_NAMES = (
+    "name",
+    "short_code",
+    "type",
+    "notes",
+    "lat",
+    "lon",
+    "casing_elevation",
+    "casing_diameter",
+    "well_depth",
+    "screen_top",
+    "screen_bottom",
+)
+
 
 class PurgeCriterionSerializer(ApiSerializer):
     """Stable when three values span at most `tolerance`, or all are under `stableBelow`."""
@@ -60,22 +74,7 @@ class ProjectSerializer(RecordSerializer):
 class LocationSerializer(RecordSerializer):
     class Meta:
         model = Location
-        fields = (
-            "id",
-            "project_id",
-            "name",
-            "short_code",
-            "type",
-            "notes",
-            "lat",
-            "lon",
-            "casing_elevation",
-            "casing_diameter",
-            "well_depth",
-            "screen_top",
-            "screen_bottom",
-            "is_deleted",
-        )
+        fields = ("id", "project_id", *LOCATION_FORM_FIELD_NAMES, "is_deleted")
 
 
 class SamplingEventSerializer(RecordSerializer):

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from projects.views import ArchiveSubscriptionView
+
+urlpatterns = [
+    path("projects/<uuid:project_id>/archive-subscription", ArchiveSubscriptionView.as_view()),
+]

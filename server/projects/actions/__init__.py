@@ -1,3 +1,3 @@
-from projects.actions import projects
+from projects.actions import catalog, events, locations, projects
 
-__all__ = ["projects"]
+__all__ = ["catalog", "events", "locations", "projects"]
