@@ -878,6 +878,75 @@ components:
       - lon
       - sha256
       - takenAt
+    AddReadingsPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - addReadings
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/AddReadingsRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    AddReadingsRequest:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        purgeRowId:
+          type: string
+          format: uuid
+          nullable: true
+        takenAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        values:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReadingValueRequest'
+          maxItems: 32
+          minItems: 1
+      required:
+      - accuracyM
+      - eventId
+      - isLowAccuracy
+      - lat
+      - locationId
+      - lon
+      - purgeRowId
+      - takenAt
+      - values
     AddedPlanLineRequest:
       type: object
       properties:
@@ -2583,6 +2652,7 @@ components:
       oneOf:
       - $ref: '#/components/schemas/AddFieldLocationPayloadRequest'
       - $ref: '#/components/schemas/AddPhotoPayloadRequest'
+      - $ref: '#/components/schemas/AddReadingsPayloadRequest'
       - $ref: '#/components/schemas/CancelEventPayloadRequest'
       - $ref: '#/components/schemas/CreateAnalysisPayloadRequest'
       - $ref: '#/components/schemas/CreateEventPayloadRequest'
@@ -2601,11 +2671,13 @@ components:
       - $ref: '#/components/schemas/UpdateLocationPayloadRequest'
       - $ref: '#/components/schemas/UpdateProjectPayloadRequest'
       - $ref: '#/components/schemas/UpdateVisitPayloadRequest'
+      - $ref: '#/components/schemas/VoidReadingsPayloadRequest'
       discriminator:
         propertyName: action
         mapping:
           addFieldLocation: '#/components/schemas/AddFieldLocationPayloadRequest'
           addPhoto: '#/components/schemas/AddPhotoPayloadRequest'
+          addReadings: '#/components/schemas/AddReadingsPayloadRequest'
           cancelEvent: '#/components/schemas/CancelEventPayloadRequest'
           createAnalysis: '#/components/schemas/CreateAnalysisPayloadRequest'
           createEvent: '#/components/schemas/CreateEventPayloadRequest'
@@ -2624,6 +2696,7 @@ components:
           updateLocation: '#/components/schemas/UpdateLocationPayloadRequest'
           updateProject: '#/components/schemas/UpdateProjectPayloadRequest'
           updateVisit: '#/components/schemas/UpdateVisitPayloadRequest'
+          voidReadings: '#/components/schemas/VoidReadingsPayloadRequest'
     Photo:
       type: object
       properties:
@@ -3159,6 +3232,35 @@ components:
       - unit
       - value
       - voidReason
+    ReadingValueRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        parameter:
+          type: string
+          minLength: 1
+          maxLength: 120
+        value:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+        unit:
+          type: string
+          maxLength: 120
+        meterId:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 120
+      required:
+      - id
+      - meterId
+      - parameter
+      - unit
+      - value
     ReceiptDetails:
       type: object
       properties:
@@ -5025,6 +5127,40 @@ components:
       - deviceName
       - email
       - installationId
+    VoidReadingsPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - voidReadings
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/VoidReadingsRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    VoidReadingsRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 32
+          minItems: 1
+        voidReason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - ids
+      - voidReason
   securitySchemes:
     sessionToken:
       type: http
