@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
+from itertools import groupby
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
@@ -13,6 +14,8 @@ from changes.services import record_changes
 from common.errors import ForbiddenError
 
 ModelT = TypeVar("ModelT", bound=Model)
+# A record, and the previous values of the fields that were set.
+Update = tuple[Model, dict[str, Any]]
 
 
 class MissingRecordError(Exception):
@@ -29,6 +32,11 @@ def set_attributes(record: Model, values: dict[str, Any]) -> None:
         setattr(record, name, value)
 
 
+def get_model_and_new_values(update: Update) -> tuple[type[Model], dict[str, Any]]:
+    record, previous_values = update
+    return type(record), {name: getattr(record, name) for name in previous_values}
+
+
 class UnitOfWork:
     """Reads by id see buffered writes. A QuerySet sees them only after `flush_writes`."""
 
@@ -37,8 +45,7 @@ class UnitOfWork:
         self.written_records: list[Model] = []
         self._cache: dict[tuple[type[Model], UUID], Any] = {}
         self._inserts: list[Model] = []
-        # Each update holds the previous values of the fields that it sets.
-        self._updates: list[tuple[Model, dict[str, Any]]] = []
+        self._updates: list[Update] = []
 
     def prefetch_records(self, model: type[Model], record_ids: Iterable[UUID]) -> None:
         missing_ids = {key for key in record_ids if (model, key) not in self._cache}
@@ -93,8 +100,9 @@ class UnitOfWork:
             inserts_by_model[type(record)].append(record)
         for model, records in inserts_by_model.items():
             model._default_manager.bulk_create(records)
-        for record, previous_values in self._updates:
-            record.save(update_fields=list(previous_values))
+        for (model, values), updates in groupby(self._updates, get_model_and_new_values):
+            record_ids = [record.pk for record, _ in updates]
+            model._default_manager.filter(pk__in=record_ids).update(**values)
         self.written_records += self._inserts + [record for record, _ in self._updates]
         self._inserts, self._updates = [], []
 
