@@ -551,8 +551,12 @@ paths:
       security:
       - sessionToken: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedPhoto'
+          description: ''
         4XX:
           content:
             application/json:
@@ -5074,6 +5078,21 @@ components:
       - eventId
       - locationId
       - updatedAt
+    UploadedPhoto:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        uploadState:
+          enum:
+          - pending
+          - uploaded
+          - failed
+          type: string
+      required:
+      - id
+      - uploadState
     User:
       type: object
       properties:
