@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from monitor.views.photos import PhotoView, ThumbnailView
+
+urlpatterns = [
+    path("photos/<uuid:photo_id>", PhotoView.as_view()),
+    path("photos/<uuid:photo_id>/thumbnail", ThumbnailView.as_view()),
+]

@@ -1,6 +1,8 @@
 from typing import Any
 from uuid import UUID, uuid5
 
+from django.utils import timezone
+
 from changes.unit_of_work import UnitOfWork
 from reviews.models import ReviewItem, ReviewKind
 
@@ -21,7 +23,8 @@ def flag_for_review(
 ) -> None:
     """Creates at most one ReviewItem for each `kind`, `subject_id` and `cause_key`."""
     review_id = derive_review_id(work.org_id, kind, subject_id, cause_key)
-    if work.find_record(ReviewItem, review_id) is None:
+    item = work.find_record(ReviewItem, review_id)
+    if item is None:
         work.insert_record(
             ReviewItem,
             id=review_id,
@@ -31,3 +34,15 @@ def flag_for_review(
             user_id=user_id,
             details=details,
         )
+    elif item.resolved_at and item.resolved_by_id is None:
+        # The cause of a withdrawn item has returned.
+        work.update_record(item, resolved_at=None, details=details)
+
+
+def withdraw_review_item(
+    work: UnitOfWork, kind: ReviewKind, subject_id: UUID, cause_key: str = ""
+) -> None:
+    """Resolves, with no user and no note, an open ReviewItem whose cause has ended."""
+    item = work.find_record(ReviewItem, derive_review_id(work.org_id, kind, subject_id, cause_key))
+    if item is not None and item.resolved_at is None:
+        work.update_record(item, resolved_at=timezone.now())

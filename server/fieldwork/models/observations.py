@@ -42,9 +42,11 @@ class Photo(FieldRecord, PositionFields):
     caption = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     sha256 = models.CharField(max_length=64)
     object_key = models.CharField(max_length=200, blank=True)
+    thumbnail_key = models.CharField(max_length=200, blank=True)
     upload_state = models.CharField(max_length=16, choices=UploadState, default=UploadState.PENDING)
     taken_by = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
     taken_at = models.DateTimeField()
+    is_deleted = models.BooleanField(default=False)
 
     class Meta:
         indexes = (models.Index(fields=["project", "taken_at"]),)

@@ -39,4 +39,5 @@ class PhotoSerializer(RecordSerializer):
             "taken_by_id",
             "taken_at",
             *POSITION_FIELD_NAMES,
+            "is_deleted",
         )
