@@ -1177,6 +1177,64 @@ components:
       - firstSequence
       - lastSequence
       - projectId
+    CollectSamplesPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - collectSamples
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/CollectSamplesRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    CollectSamplesRequest:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        sets:
+          type: array
+          items:
+            $ref: '#/components/schemas/CollectedSetRequest'
+          maxItems: 500
+          minItems: 1
+        unstableReason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - eventId
+      - sets
+    CollectedBottleRequest:
+      type: object
+      properties:
+        plannedSampleId:
+          type: string
+          format: uuid
+          nullable: true
+        holdTimeHours:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        requiresCooling:
+          type: boolean
+        event:
+          $ref: '#/components/schemas/CollectedEventRequest'
+      required:
+      - event
+      - holdTimeHours
+      - plannedSampleId
+      - requiresCooling
     CollectedDetails:
       type: object
       properties:
@@ -1209,6 +1267,114 @@ components:
           pattern: ^[A-Z0-9-]+$
         sampleSetName:
           type: string
+          maxLength: 200
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        locationName:
+          type: string
+          nullable: true
+          maxLength: 120
+        matrix:
+          enum:
+          - water
+          - soil
+          - air
+          - other
+          type: string
+        qcType:
+          enum:
+          - none
+          - trip_blank
+          - field_blank
+          - equipment_blank
+          - field_duplicate
+          - ms_msd
+          type: string
+        depthTop:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        depthBottom:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        bottleType:
+          type: string
+          maxLength: 120
+        preservative:
+          type: string
+          maxLength: 120
+        analyses:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 30
+        nonce:
+          type: string
+          format: uuid
+          nullable: true
+          description: Random, so that redacted values cannot be found by testing
+            the hash.
+      required:
+      - accuracyM
+      - analyses
+      - bottleType
+      - code
+      - depthBottom
+      - depthTop
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - locationId
+      - locationName
+      - matrix
+      - nonce
+      - preservative
+      - qcType
+      - sampleSetName
+      - schemaVersion
+      - toUserName
+    CollectedDetailsRequest:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        sampleSetName:
+          type: string
+          minLength: 1
           maxLength: 200
         locationId:
           type: string
@@ -1376,6 +1542,129 @@ components:
       - syncedAt
       - toUserId
       - type
+    CollectedEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - collected
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/CollectedDetailsRequest'
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - toUserId
+      - type
+    CollectedSetRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        parentSetId:
+          type: string
+          format: uuid
+          nullable: true
+        isComposite:
+          type: boolean
+        childSetIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The QC sets that were collected before this set, their parent.
+          maxItems: 500
+        bottles:
+          type: array
+          items:
+            $ref: '#/components/schemas/CollectedBottleRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - bottles
+      - date
+      - id
+      - isComposite
+      - parentSetId
     Cooler:
       type: object
       properties:
@@ -1467,7 +1756,85 @@ components:
       required:
       - lat
       - lon
+    CorrectSampleTimesPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - correctSampleTimes
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/CorrectSampleTimesRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    CorrectSampleTimesRequest:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/CorrectedEventRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - events
     CorrectedDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        correctedEventId:
+          type: string
+          format: uuid
+        field:
+          enum:
+          - collectedAt
+          type: string
+        oldValue:
+          type: string
+          format: date-time
+        newValue:
+          type: string
+          format: date-time
+      required:
+      - accuracyM
+      - correctedEventId
+      - field
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - newValue
+      - oldValue
+      - schemaVersion
+      - toUserName
+    CorrectedDetailsRequest:
       type: object
       properties:
         schemaVersion:
@@ -1608,6 +1975,95 @@ components:
       - subjectId
       - subjectType
       - syncedAt
+      - toUserId
+      - type
+    CorrectedEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - corrected
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/CorrectedDetailsRequest'
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
       - toUserId
       - type
     CreateAnalysisPayloadRequest:
@@ -2658,6 +3114,8 @@ components:
       - $ref: '#/components/schemas/AddPhotoPayloadRequest'
       - $ref: '#/components/schemas/AddReadingsPayloadRequest'
       - $ref: '#/components/schemas/CancelEventPayloadRequest'
+      - $ref: '#/components/schemas/CollectSamplesPayloadRequest'
+      - $ref: '#/components/schemas/CorrectSampleTimesPayloadRequest'
       - $ref: '#/components/schemas/CreateAnalysisPayloadRequest'
       - $ref: '#/components/schemas/CreateEventPayloadRequest'
       - $ref: '#/components/schemas/CreateLabPayloadRequest'
@@ -2676,6 +3134,7 @@ components:
       - $ref: '#/components/schemas/UpdateProjectPayloadRequest'
       - $ref: '#/components/schemas/UpdateVisitPayloadRequest'
       - $ref: '#/components/schemas/VoidReadingsPayloadRequest'
+      - $ref: '#/components/schemas/VoidSamplesPayloadRequest'
       discriminator:
         propertyName: action
         mapping:
@@ -2683,6 +3142,8 @@ components:
           addPhoto: '#/components/schemas/AddPhotoPayloadRequest'
           addReadings: '#/components/schemas/AddReadingsPayloadRequest'
           cancelEvent: '#/components/schemas/CancelEventPayloadRequest'
+          collectSamples: '#/components/schemas/CollectSamplesPayloadRequest'
+          correctSampleTimes: '#/components/schemas/CorrectSampleTimesPayloadRequest'
           createAnalysis: '#/components/schemas/CreateAnalysisPayloadRequest'
           createEvent: '#/components/schemas/CreateEventPayloadRequest'
           createLab: '#/components/schemas/CreateLabPayloadRequest'
@@ -2701,6 +3162,7 @@ components:
           updateProject: '#/components/schemas/UpdateProjectPayloadRequest'
           updateVisit: '#/components/schemas/UpdateVisitPayloadRequest'
           voidReadings: '#/components/schemas/VoidReadingsPayloadRequest'
+          voidSamples: '#/components/schemas/VoidSamplesPayloadRequest'
     Photo:
       type: object
       properties:
@@ -3489,6 +3951,52 @@ components:
       - schemaVersion
       - sealCode
       - toUserName
+    RejectedDetailsRequest:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        reason:
+          enum:
+          - seal_opened
+          - voided
+          type: string
+        sealCode:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+      required:
+      - accuracyM
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - reason
+      - schemaVersion
+      - sealCode
+      - toUserName
     RejectedEvent:
       type: object
       properties:
@@ -3580,6 +4088,95 @@ components:
       - subjectId
       - subjectType
       - syncedAt
+      - toUserId
+      - type
+    RejectedEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - rejected
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/RejectedDetailsRequest'
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
       - toUserId
       - type
     RejectedSample:
@@ -5180,6 +5777,34 @@ components:
       required:
       - ids
       - voidReason
+    VoidSamplesPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - voidSamples
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/VoidSamplesRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    VoidSamplesRequest:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedEventRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - events
   securitySchemes:
     sessionToken:
       type: http
