@@ -1,3 +1,9 @@
+import { AppError } from '../domain/AppError';
+import {
+  allocateNumbers,
+  type BottleNumber,
+  type CodeBlock,
+} from '../domain/fieldwork/sampleCodes';
 import type { Schemas } from '../domain/records';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 
@@ -17,4 +23,28 @@ export function insertCodeBlocks(
 
 export function deleteCodeBlocks(executor: SqlExecutor): Promise<void> {
   return executor.runStatement('DELETE FROM codeBlocks');
+}
+
+/** Marks `count` numbers as used. Call it in the transaction that saves their bottles. */
+export async function reserveBottleNumbers(
+  transaction: SqlExecutor,
+  projectId: string,
+  count: number,
+  isFromEnd: boolean,
+): Promise<BottleNumber[]> {
+  const storedBlocks = await transaction.queryRows<CodeBlock>(
+    'SELECT * FROM codeBlocks WHERE projectId = ? ORDER BY firstSequence',
+    [projectId],
+  );
+  if (storedBlocks.length === 0) {
+    throw new AppError('no_code_block', `The phone holds no code block of project ${projectId}.`);
+  }
+  const { numbers, blocks } = allocateNumbers(storedBlocks, count, isFromEnd);
+  await transaction.runStatement(
+    `UPDATE codeBlocks SET nextSequence = value ->> 'nextSequence',
+       lastSequence = value ->> 'lastSequence', overflowCount = value ->> 'overflowCount'
+     FROM json_each(?) WHERE projectId = ? AND firstSequence = value ->> 'firstSequence'`,
+    [JSON.stringify(blocks), projectId],
+  );
+  return numbers;
 }

@@ -1,0 +1,3 @@
+from sync.actions import amendments, collection, prints
+
+__all__ = ["amendments", "collection", "prints"]

@@ -1,0 +1,38 @@
+import { findVisit } from '../../database/fieldwork';
+import { getRecord } from '../../database/records';
+import { pickChangedFields } from '../../domain/changedFields';
+import { pickRecordPosition, type RecordPosition } from '../../domain/position';
+import type { LocationVisit } from '../../domain/records';
+import { runCommand } from '../runCommand';
+import type { Workspace } from '../Workspace';
+import { buildVisit, type VisitKey } from './buildVisit';
+
+type VisitValues =
+  Pick<LocationVisit, 'observations'> | Pick<LocationVisit, 'outcome' | 'outcomeReason'>;
+
+/** Sends only `values`, so two phones can edit one visit. Unchanged values write nothing. */
+export function updateVisit(
+  workspace: Workspace,
+  { eventId, locationId }: VisitKey,
+  values: VisitValues,
+  position?: RecordPosition,
+): Promise<void> {
+  return runCommand(workspace, async (scope) => {
+    const location = await getRecord(scope.transaction, 'locations', locationId);
+    const visit = await findVisit(scope.transaction, eventId, locationId);
+    if (visit && Object.keys(pickChangedFields(visit, values)).length === 0) return;
+    const changes = {
+      eventId,
+      locationId,
+      ...values,
+      ...(position && pickRecordPosition(position)),
+    };
+    await scope.saveAction({
+      action: 'updateVisit',
+      data: { ...changes, updatedAt: scope.now },
+      table: 'locationVisits',
+      summary: location.name,
+      rows: { locationVisits: [await buildVisit(scope, changes)] },
+    });
+  });
+}
