@@ -264,6 +264,52 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /monitor/{project_id}:
+    get:
+      operationId: getMonitor
+      parameters:
+      - in: query
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        description: Defaults to the current events.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+          default: 30
+      - in: path
+        name: project_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - monitor
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Monitor'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /orgs:
     post:
       operationId: createOrganization
@@ -1665,6 +1711,79 @@ components:
       - id
       - isComposite
       - parentSetId
+    CollectionEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        time:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lon:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        userName:
+          type: string
+        locationName:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - collection
+          type: string
+        sampleSetId:
+          type: string
+          format: uuid
+        sampleSetName:
+          type: string
+        qcType:
+          enum:
+          - none
+          - trip_blank
+          - field_blank
+          - equipment_blank
+          - field_duplicate
+          - ms_msd
+          type: string
+        codes:
+          type: array
+          items:
+            type: string
+        voidedCount:
+          type: integer
+        analyses:
+          type: array
+          items:
+            type: string
+          readOnly: true
+      required:
+      - accuracyM
+      - analyses
+      - codes
+      - id
+      - isLowAccuracy
+      - kind
+      - lat
+      - locationName
+      - lon
+      - qcType
+      - sampleSetId
+      - sampleSetName
+      - time
+      - userName
+      - voidedCount
     Cooler:
       type: object
       properties:
@@ -1740,6 +1859,69 @@ components:
       - sealCode
       - status
       - verificationResult
+    CoolerEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        time:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lon:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        kind:
+          enum:
+          - cooler
+          type: string
+        type:
+          enum:
+          - collected
+          - packed
+          - unpacked
+          - sealed
+          - shipped
+          - relinquished_received
+          - lab_received
+          - rejected
+          - corrected
+          type: string
+        coolerId:
+          type: string
+          format: uuid
+        coolerName:
+          type: string
+        fromUserName:
+          type: string
+          nullable: true
+        toUserName:
+          type: string
+          nullable: true
+      required:
+      - accuracyM
+      - coolerId
+      - coolerName
+      - fromUserName
+      - id
+      - isLowAccuracy
+      - kind
+      - lat
+      - lon
+      - time
+      - toUserName
+      - type
     Coordinates:
       type: object
       properties:
@@ -2545,6 +2727,30 @@ components:
           maxItems: 10000
       required:
       - ids
+    EntryMeasurement:
+      type: object
+      properties:
+        parameter:
+          type: string
+          maxLength: 120
+        value:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+        unit:
+          type: string
+          maxLength: 120
+        source:
+          enum:
+          - manual
+          - bluetooth
+          type: string
+      required:
+      - parameter
+      - source
+      - unit
+      - value
     Error:
       type: object
       properties:
@@ -2555,6 +2761,21 @@ components:
       required:
       - code
       - message
+    FeedEntry:
+      oneOf:
+      - $ref: '#/components/schemas/CollectionEntry'
+      - $ref: '#/components/schemas/ReadingsEntry'
+      - $ref: '#/components/schemas/PhotoEntry'
+      - $ref: '#/components/schemas/VisitEntry'
+      - $ref: '#/components/schemas/CoolerEntry'
+      discriminator:
+        propertyName: kind
+        mapping:
+          collection: '#/components/schemas/CollectionEntry'
+          readings: '#/components/schemas/ReadingsEntry'
+          photo: '#/components/schemas/PhotoEntry'
+          visit: '#/components/schemas/VisitEntry'
+          cooler: '#/components/schemas/CoolerEntry'
     FinishEventPayloadRequest:
       type: object
       properties:
@@ -2934,6 +3155,58 @@ components:
           type: boolean
       required:
       - active
+    Monitor:
+      type: object
+      properties:
+        progress:
+          allOf:
+          - $ref: '#/components/schemas/MonitorProgress'
+          nullable: true
+        technicians:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonitorTechnician'
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedEntry'
+        hasMore:
+          type: boolean
+      required:
+      - entries
+      - hasMore
+      - progress
+      - technicians
+    MonitorProgress:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        plannedCount:
+          type: integer
+        collectedCount:
+          type: integer
+      required:
+      - collectedCount
+      - eventId
+      - plannedCount
+    MonitorTechnician:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        lastSyncAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - displayName
+      - id
+      - lastSyncAt
     Organization:
       type: object
       properties:
@@ -3234,6 +3507,51 @@ components:
       - takenAt
       - takenBy
       - uploadState
+    PhotoEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        time:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lon:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        userName:
+          type: string
+        locationName:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - photo
+          type: string
+        caption:
+          type: string
+      required:
+      - accuracyM
+      - caption
+      - id
+      - isLowAccuracy
+      - kind
+      - lat
+      - locationName
+      - lon
+      - time
+      - userName
     PinRequest:
       type: object
       properties:
@@ -3727,6 +4045,66 @@ components:
       - parameter
       - unit
       - value
+    ReadingsEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        time:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lon:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        userName:
+          type: string
+        locationName:
+          type: string
+          nullable: true
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - readings
+          type: string
+        purgeRowId:
+          type: string
+          format: uuid
+          nullable: true
+        measurements:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryMeasurement'
+      required:
+      - accuracyM
+      - eventId
+      - id
+      - isLowAccuracy
+      - kind
+      - lat
+      - locationId
+      - locationName
+      - lon
+      - measurements
+      - purgeRowId
+      - time
+      - userName
     ReceiptDetails:
       type: object
       properties:
@@ -5743,6 +6121,69 @@ components:
       - deviceName
       - email
       - installationId
+    VisitEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        time:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lon:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        userName:
+          type: string
+        locationName:
+          type: string
+          nullable: true
+        eventId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - visit
+          type: string
+        outcome:
+          enum:
+          - open
+          - done
+          - not_sampled
+          type: string
+        outcomeReason:
+          type: string
+        observations:
+          type: string
+      required:
+      - accuracyM
+      - eventId
+      - id
+      - isLowAccuracy
+      - kind
+      - lat
+      - locationId
+      - locationName
+      - lon
+      - observations
+      - outcome
+      - outcomeReason
+      - time
+      - userName
     VoidReadingsPayloadRequest:
       type: object
       properties:
