@@ -3072,6 +3072,49 @@ components:
       - unstableReason
       - updatedAt
       - updatedBy
+    LogPrintsPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - logPrints
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/LogPrintsRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    LogPrintsRequest:
+      type: object
+      properties:
+        method:
+          enum:
+          - printer
+          - sheet
+          - handwritten
+          type: string
+        printerName:
+          type: string
+          maxLength: 120
+        printedAt:
+          type: string
+          format: date-time
+        labels:
+          type: array
+          items:
+            $ref: '#/components/schemas/PrintedLabelRequest'
+          maxItems: 1000
+          minItems: 1
+      required:
+      - labels
+      - method
+      - printedAt
+      - printerName
     Member:
       type: object
       properties:
@@ -3398,6 +3441,7 @@ components:
       - $ref: '#/components/schemas/DeleteLocationPayloadRequest'
       - $ref: '#/components/schemas/DeletePhotoPayloadRequest'
       - $ref: '#/components/schemas/FinishEventPayloadRequest'
+      - $ref: '#/components/schemas/LogPrintsPayloadRequest'
       - $ref: '#/components/schemas/ResolveReviewItemPayloadRequest'
       - $ref: '#/components/schemas/UpdateAnalysisPayloadRequest'
       - $ref: '#/components/schemas/UpdateCaptionPayloadRequest'
@@ -3426,6 +3470,7 @@ components:
           deleteLocation: '#/components/schemas/DeleteLocationPayloadRequest'
           deletePhoto: '#/components/schemas/DeletePhotoPayloadRequest'
           finishEvent: '#/components/schemas/FinishEventPayloadRequest'
+          logPrints: '#/components/schemas/LogPrintsPayloadRequest'
           resolveReviewItem: '#/components/schemas/ResolveReviewItemPayloadRequest'
           updateAnalysis: '#/components/schemas/UpdateAnalysisPayloadRequest'
           updateCaption: '#/components/schemas/UpdateCaptionPayloadRequest'
@@ -3673,6 +3718,29 @@ components:
       - qcType
       - requiresCooling
       - sortIndex
+    PrintedLabelRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sampleId:
+          type: string
+          format: uuid
+          nullable: true
+        coolerId:
+          type: string
+          format: uuid
+          nullable: true
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - code
+      - coolerId
+      - id
+      - sampleId
     ProfileRequest:
       type: object
       properties:
