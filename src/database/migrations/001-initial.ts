@@ -29,6 +29,12 @@ ${defineRecordTable('transferOffers', ['coolerId'])}
 ${defineRecordTable('custodyEvents', ['subjectId'])}
 ${defineRecordTable('reviewItems', ['resolvedAt', 'createdAt'])}
 
+CREATE INDEX custodyEvents_coolerId ON custodyEvents (data ->> '$.details.coolerId')
+  WHERE data ->> '$.details.coolerId' IS NOT NULL;
+CREATE INDEX custodyEvents_sealCode ON custodyEvents (data ->> '$.details.sealCode')
+  WHERE data ->> '$.details.sealCode' IS NOT NULL;
+CREATE INDEX coolers_codeOnlyCount ON coolers (json_array_length(data, '$.codeOnlyBottles'));
+
 CREATE TABLE outbox (
   sequence INTEGER PRIMARY KEY AUTOINCREMENT,
   id TEXT NOT NULL UNIQUE,
