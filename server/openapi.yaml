@@ -751,6 +751,30 @@ paths:
           description: ''
 components:
   schemas:
+    AcceptOfferPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - acceptOffer
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/AcceptOfferRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    AcceptOfferRequest:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/TransferEventRequest'
+      required:
+      - event
     Account:
       type: object
       properties:
@@ -1191,6 +1215,35 @@ components:
       - action
       - data
       - schemaVersion
+    CancelOfferPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - cancelOffer
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/CancelOfferRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    CancelOfferRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        cancelledAt:
+          type: string
+          format: date-time
+      required:
+      - cancelledAt
+      - id
     ChangePinRequest:
       type: object
       properties:
@@ -1805,6 +1858,12 @@ components:
         createdAt:
           type: string
           format: date-time
+        codeOnlyBottles:
+          type: array
+          items:
+            type: string
+            title: Code only bottles
+            maxLength: 32
         status:
           enum:
           - open
@@ -1846,6 +1905,7 @@ components:
           type: string
       required:
       - bottleCount
+      - codeOnlyBottles
       - createdAt
       - createdBy
       - custodianId
@@ -2265,6 +2325,48 @@ components:
       - action
       - data
       - schemaVersion
+    CreateCoolerPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - createCooler
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/CreateCoolerRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    CreateCoolerRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        labId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - labId
+      - name
+      - projectId
     CreateEventPayloadRequest:
       type: object
       properties:
@@ -3250,6 +3352,54 @@ components:
       - displayName
       - id
       - lastSyncAt
+    OfferCoolerPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - offerCooler
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/OfferCoolerRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    OfferCoolerRequest:
+      type: object
+      properties:
+        offer:
+          $ref: '#/components/schemas/TransferOfferRequest'
+      required:
+      - offer
+    OpenCoolerPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - openCooler
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/OpenCoolerRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    OpenCoolerRequest:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/RejectedEventRequest'
+      required:
+      - event
     Organization:
       type: object
       properties:
@@ -3294,6 +3444,53 @@ components:
       required:
       - isClosed
       - points
+    PackBottlesPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - packBottles
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/PackBottlesRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    PackBottlesRequest:
+      type: object
+      properties:
+        coolerId:
+          type: string
+          format: uuid
+        lastEventId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The cooler's latest event.
+        codes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 32
+            pattern: ^[A-Z0-9-]+$
+          description: The bottles that are packed by code alone.
+          maxItems: 500
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/PackedEventRequest'
+          maxItems: 500
+      required:
+      - codes
+      - coolerId
+      - events
+      - lastEventId
     PackedEvent:
       type: object
       properties:
@@ -3387,7 +3584,133 @@ components:
       - syncedAt
       - toUserId
       - type
+    PackedEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - packed
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/PackingDetailsRequest'
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - toUserId
+      - type
     PackingDetails:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        coolerId:
+          type: string
+          format: uuid
+      required:
+      - accuracyM
+      - coolerId
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - schemaVersion
+      - toUserName
+    PackingDetailsRequest:
       type: object
       properties:
         schemaVersion:
@@ -3426,13 +3749,16 @@ components:
       - toUserName
     PayloadRequest:
       oneOf:
+      - $ref: '#/components/schemas/AcceptOfferPayloadRequest'
       - $ref: '#/components/schemas/AddFieldLocationPayloadRequest'
       - $ref: '#/components/schemas/AddPhotoPayloadRequest'
       - $ref: '#/components/schemas/AddReadingsPayloadRequest'
       - $ref: '#/components/schemas/CancelEventPayloadRequest'
+      - $ref: '#/components/schemas/CancelOfferPayloadRequest'
       - $ref: '#/components/schemas/CollectSamplesPayloadRequest'
       - $ref: '#/components/schemas/CorrectSampleTimesPayloadRequest'
       - $ref: '#/components/schemas/CreateAnalysisPayloadRequest'
+      - $ref: '#/components/schemas/CreateCoolerPayloadRequest'
       - $ref: '#/components/schemas/CreateEventPayloadRequest'
       - $ref: '#/components/schemas/CreateLabPayloadRequest'
       - $ref: '#/components/schemas/CreateLocationPayloadRequest'
@@ -3442,9 +3768,17 @@ components:
       - $ref: '#/components/schemas/DeletePhotoPayloadRequest'
       - $ref: '#/components/schemas/FinishEventPayloadRequest'
       - $ref: '#/components/schemas/LogPrintsPayloadRequest'
+      - $ref: '#/components/schemas/OfferCoolerPayloadRequest'
+      - $ref: '#/components/schemas/OpenCoolerPayloadRequest'
+      - $ref: '#/components/schemas/PackBottlesPayloadRequest'
+      - $ref: '#/components/schemas/ReceiveCoolerPayloadRequest'
       - $ref: '#/components/schemas/ResolveReviewItemPayloadRequest'
+      - $ref: '#/components/schemas/SealCoolerPayloadRequest'
+      - $ref: '#/components/schemas/ShipCoolerPayloadRequest'
+      - $ref: '#/components/schemas/UnpackBottlesPayloadRequest'
       - $ref: '#/components/schemas/UpdateAnalysisPayloadRequest'
       - $ref: '#/components/schemas/UpdateCaptionPayloadRequest'
+      - $ref: '#/components/schemas/UpdateCoolerPayloadRequest'
       - $ref: '#/components/schemas/UpdateEventPayloadRequest'
       - $ref: '#/components/schemas/UpdateLabPayloadRequest'
       - $ref: '#/components/schemas/UpdateLocationPayloadRequest'
@@ -3455,13 +3789,16 @@ components:
       discriminator:
         propertyName: action
         mapping:
+          acceptOffer: '#/components/schemas/AcceptOfferPayloadRequest'
           addFieldLocation: '#/components/schemas/AddFieldLocationPayloadRequest'
           addPhoto: '#/components/schemas/AddPhotoPayloadRequest'
           addReadings: '#/components/schemas/AddReadingsPayloadRequest'
           cancelEvent: '#/components/schemas/CancelEventPayloadRequest'
+          cancelOffer: '#/components/schemas/CancelOfferPayloadRequest'
           collectSamples: '#/components/schemas/CollectSamplesPayloadRequest'
           correctSampleTimes: '#/components/schemas/CorrectSampleTimesPayloadRequest'
           createAnalysis: '#/components/schemas/CreateAnalysisPayloadRequest'
+          createCooler: '#/components/schemas/CreateCoolerPayloadRequest'
           createEvent: '#/components/schemas/CreateEventPayloadRequest'
           createLab: '#/components/schemas/CreateLabPayloadRequest'
           createLocation: '#/components/schemas/CreateLocationPayloadRequest'
@@ -3471,9 +3808,17 @@ components:
           deletePhoto: '#/components/schemas/DeletePhotoPayloadRequest'
           finishEvent: '#/components/schemas/FinishEventPayloadRequest'
           logPrints: '#/components/schemas/LogPrintsPayloadRequest'
+          offerCooler: '#/components/schemas/OfferCoolerPayloadRequest'
+          openCooler: '#/components/schemas/OpenCoolerPayloadRequest'
+          packBottles: '#/components/schemas/PackBottlesPayloadRequest'
+          receiveCooler: '#/components/schemas/ReceiveCoolerPayloadRequest'
           resolveReviewItem: '#/components/schemas/ResolveReviewItemPayloadRequest'
+          sealCooler: '#/components/schemas/SealCoolerPayloadRequest'
+          shipCooler: '#/components/schemas/ShipCoolerPayloadRequest'
+          unpackBottles: '#/components/schemas/UnpackBottlesPayloadRequest'
           updateAnalysis: '#/components/schemas/UpdateAnalysisPayloadRequest'
           updateCaption: '#/components/schemas/UpdateCaptionPayloadRequest'
+          updateCooler: '#/components/schemas/UpdateCoolerPayloadRequest'
           updateEvent: '#/components/schemas/UpdateEventPayloadRequest'
           updateLab: '#/components/schemas/UpdateLabPayloadRequest'
           updateLocation: '#/components/schemas/UpdateLocationPayloadRequest'
@@ -4236,6 +4581,70 @@ components:
       - sealCode
       - temperatureC
       - toUserName
+    ReceiptDetailsRequest:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        labId:
+          type: string
+          format: uuid
+        sealCode:
+          type: string
+          minLength: 1
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        isSealScanned:
+          type: boolean
+        isSealIntact:
+          type: boolean
+        temperatureC:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+        isIcePresent:
+          type: boolean
+        rejectedSamples:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedSampleRequest'
+          maxItems: 500
+      required:
+      - accuracyM
+      - fromUserName
+      - isIcePresent
+      - isLowAccuracy
+      - isMockLocation
+      - isSealIntact
+      - isSealScanned
+      - labId
+      - rejectedSamples
+      - schemaVersion
+      - sealCode
+      - temperatureC
+      - toUserName
     ReceiptEvent:
       type: object
       properties:
@@ -4329,6 +4738,119 @@ components:
       - syncedAt
       - toUserId
       - type
+    ReceiptEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - lab_received
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/ReceiptDetailsRequest'
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - toUserId
+      - type
+    ReceiveCoolerPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - receiveCooler
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/ReceiveCoolerRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    ReceiveCoolerRequest:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/ReceiptEventRequest'
+      required:
+      - event
     ReceivedInvitation:
       type: object
       properties:
@@ -4642,7 +5164,53 @@ components:
       required:
       - code
       - reason
+    RejectedSampleRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        reason:
+          enum:
+          - broken
+          - missing
+          - headspace
+          - mislabeled
+          type: string
+      required:
+      - code
+      - reason
     RelinquishedPosition:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+      required:
+      - accuracyM
+      - isLowAccuracy
+      - lat
+      - lon
+    RelinquishedPositionRequest:
       type: object
       properties:
         lat:
@@ -5005,6 +5573,30 @@ components:
       - status
       - turnaroundDays
       - updatedAt
+    SealCoolerPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - sealCooler
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/SealCoolerRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    SealCoolerRequest:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/SealedEventRequest'
+      required:
+      - event
     SealedDetails:
       type: object
       properties:
@@ -5056,6 +5648,72 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SealedSample'
+          maxItems: 500
+      required:
+      - accuracyM
+      - fromUserName
+      - instructions
+      - isLowAccuracy
+      - isMockLocation
+      - labId
+      - labName
+      - packTempC
+      - samples
+      - schemaVersion
+      - sealCode
+      - toUserName
+    SealedDetailsRequest:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        sealCode:
+          type: string
+          minLength: 1
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        packTempC:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+          nullable: true
+        labId:
+          type: string
+          format: uuid
+        labName:
+          type: string
+          maxLength: 120
+        instructions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SealedInstructionsRequest'
+          maxItems: 500
+        samples:
+          type: array
+          items:
+            $ref: '#/components/schemas/SealedSampleRequest'
           maxItems: 500
       required:
       - accuracyM
@@ -5163,7 +5821,114 @@ components:
       - syncedAt
       - toUserId
       - type
+    SealedEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - sealed
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/SealedDetailsRequest'
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - toUserId
+      - type
     SealedInstructions:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        labInstructions:
+          type: string
+          maxLength: 2000
+        turnaroundDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+          nullable: true
+      required:
+      - eventId
+      - labInstructions
+      - turnaroundDays
+    SealedInstructionsRequest:
       type: object
       properties:
         eventId:
@@ -5191,6 +5956,22 @@ components:
         collectedHash:
           type: string
           nullable: true
+          pattern: ^[0-9a-f]{64}$
+      required:
+      - code
+      - collectedHash
+    SealedSampleRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        collectedHash:
+          type: string
+          nullable: true
+          minLength: 1
           pattern: ^[0-9a-f]{64}$
       required:
       - code
@@ -5254,6 +6035,33 @@ components:
       - deviceId
       - issuedAt
       - token
+    ShipCoolerPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - shipCooler
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/ShipCoolerRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    ShipCoolerRequest:
+      type: object
+      properties:
+        offer:
+          $ref: '#/components/schemas/TransferOfferRequest'
+        event:
+          $ref: '#/components/schemas/ShippedEventRequest'
+      required:
+      - event
+      - offer
     ShippedDetails:
       type: object
       properties:
@@ -5285,6 +6093,52 @@ components:
           format: uuid
         carrier:
           type: string
+          maxLength: 120
+        trackingNumber:
+          type: string
+          maxLength: 120
+      required:
+      - accuracyM
+      - carrier
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - offerId
+      - schemaVersion
+      - toUserName
+      - trackingNumber
+    ShippedDetailsRequest:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        offerId:
+          type: string
+          format: uuid
+        carrier:
+          type: string
+          minLength: 1
           maxLength: 120
         trackingNumber:
           type: string
@@ -5392,6 +6246,95 @@ components:
       - syncedAt
       - toUserId
       - type
+    ShippedEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - shipped
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/ShippedDetailsRequest'
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - toUserId
+      - type
     Team:
       type: object
       properties:
@@ -5444,6 +6387,56 @@ components:
           format: date-time
         relinquishedPosition:
           $ref: '#/components/schemas/RelinquishedPosition'
+      required:
+      - accuracyM
+      - fromUserName
+      - isLowAccuracy
+      - isMockLocation
+      - offerId
+      - relinquishedAt
+      - relinquishedPosition
+      - schemaVersion
+      - sealCode
+      - toUserName
+    TransferDetailsRequest:
+      type: object
+      properties:
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        isMockLocation:
+          type: boolean
+          nullable: true
+        fromUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        toUserName:
+          type: string
+          nullable: true
+          maxLength: 120
+        offerId:
+          type: string
+          format: uuid
+        sealCode:
+          type: string
+          minLength: 1
+          maxLength: 32
+          pattern: ^[A-Z0-9-]+$
+        relinquishedAt:
+          type: string
+          format: date-time
+        relinquishedPosition:
+          $ref: '#/components/schemas/RelinquishedPositionRequest'
       required:
       - accuracyM
       - fromUserName
@@ -5548,6 +6541,95 @@ components:
       - syncedAt
       - toUserId
       - type
+    TransferEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - relinquished_received
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/TransferDetailsRequest'
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - toUserId
+      - type
     TransferOffer:
       type: object
       properties:
@@ -5619,6 +6701,126 @@ components:
       - sealCode
       - toLabId
       - toUserId
+    TransferOfferRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        coolerId:
+          type: string
+          format: uuid
+        sealCode:
+          type: string
+          minLength: 1
+          maxLength: 32
+        fromUserId:
+          type: string
+          format: uuid
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toLabId:
+          type: string
+          format: uuid
+          nullable: true
+        offeredAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          nullable: true
+        isLowAccuracy:
+          type: boolean
+        lastEventId:
+          type: string
+          format: uuid
+        lastEventHash:
+          type: string
+          minLength: 1
+          maxLength: 64
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - accuracyM
+      - cancelledAt
+      - coolerId
+      - fromUserId
+      - id
+      - isLowAccuracy
+      - lastEventHash
+      - lastEventId
+      - lat
+      - lon
+      - offeredAt
+      - sealCode
+      - toLabId
+      - toUserId
+    UnpackBottlesPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - unpackBottles
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/UnpackBottlesRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    UnpackBottlesRequest:
+      type: object
+      properties:
+        coolerId:
+          type: string
+          format: uuid
+        lastEventId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The cooler's latest event.
+        codes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 32
+            pattern: ^[A-Z0-9-]+$
+          description: The bottles that are packed by code alone.
+          maxItems: 500
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnpackedEventRequest'
+          maxItems: 500
+      required:
+      - codes
+      - coolerId
+      - events
+      - lastEventId
     UnpackedEvent:
       type: object
       properties:
@@ -5712,6 +6914,95 @@ components:
       - syncedAt
       - toUserId
       - type
+    UnpackedEventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subjectType:
+          enum:
+          - sample
+          - cooler
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - unpacked
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        deviceTime:
+          type: string
+          format: date-time
+        gpsTime:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: -1000000000.0
+          nullable: true
+        prevEventId:
+          type: string
+          format: uuid
+          nullable: true
+        prevHash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        hash:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        note:
+          type: string
+          maxLength: 2000
+        details:
+          $ref: '#/components/schemas/PackingDetailsRequest'
+        isRedacted:
+          type: boolean
+          description: Set by a pull that withholds fields. The hash cannot then be
+            recomputed.
+      required:
+      - accuracyM
+      - details
+      - deviceTime
+      - fromUserId
+      - gpsTime
+      - hash
+      - id
+      - lat
+      - lon
+      - note
+      - prevEventId
+      - prevHash
+      - subjectId
+      - subjectType
+      - toUserId
+      - type
     UpdateAnalysisPayloadRequest:
       type: object
       properties:
@@ -5798,6 +7089,45 @@ components:
       required:
       - caption
       - id
+    UpdateCoolerPayloadRequest:
+      type: object
+      properties:
+        action:
+          enum:
+          - updateCooler
+          type: string
+        schemaVersion:
+          enum:
+          - 1
+          type: integer
+        data:
+          $ref: '#/components/schemas/UpdateCoolerRequest'
+      required:
+      - action
+      - data
+      - schemaVersion
+    UpdateCoolerRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        labId:
+          type: string
+          format: uuid
+        lastEventId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+      - labId
+      - lastEventId
+      - name
     UpdateEventPayloadRequest:
       type: object
       properties:
