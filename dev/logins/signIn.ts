@@ -1,7 +1,13 @@
-import { savePinVerifier } from '../../src/commands/session/pinVerifier';
-import { getInstallationId, writeStoredSession } from '../../src/commands/session/storedSession';
+import { sendCode, verifyCode } from '../../src/commands/session/emailCodes';
+import {
+  acceptInvitation,
+  createOrganization,
+  fetchJoinOptions,
+  updateDisplayName,
+} from '../../src/commands/session/membership';
+import { confirmPin } from '../../src/commands/session/pins';
+import { writeStoredSession } from '../../src/commands/session/storedSession';
 import type { Account, Session } from '../../src/domain/records';
-import { type ApiClient, createApiClient, unwrapReply } from '../../src/services/api/apiClient';
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import { readLatestCode } from './inboxClient';
 
@@ -15,21 +21,19 @@ export interface TestLogin {
 }
 
 async function joinOrganization(
-  api: ApiClient,
+  services: DeviceServices,
+  session: Session,
   { displayName, organizationName }: TestLogin,
 ): Promise<Account> {
+  if (session.account.orgId) return session.account;
   if (organizationName) {
-    await unwrapReply(api.POST('/orgs', { body: { name: organizationName } }));
+    await createOrganization(services, session, organizationName);
   } else {
-    const [invitation] = await unwrapReply(api.GET('/me/invites'));
+    const [invitation] = (await fetchJoinOptions(services, session)).invitations;
     if (!invitation) throw new Error(`${displayName} has no invitation.`);
-    await unwrapReply(
-      api.POST('/me/invites/{invitation_id}/accept', {
-        params: { path: { invitation_id: invitation.id } },
-      }),
-    );
+    await acceptInvitation(services, session, invitation.id);
   }
-  return unwrapReply(api.PUT('/me/profile', { body: { displayName } }));
+  return updateDisplayName(services, session, displayName);
 }
 
 /** Signs a device in through the real API, with the code from the development inbox. */
@@ -39,19 +43,10 @@ export async function signInTestUser(
   login: TestLogin,
 ): Promise<Session> {
   const { email } = login;
-  const anonymousApi = createApiClient(services.server, () => null);
-  await unwrapReply(anonymousApi.POST('/auth/code', { body: { email } }));
-  const body = {
-    email,
-    code: await readLatestCode(inboxUrl, email),
-    installationId: await getInstallationId(services),
-    deviceName: services.system.deviceName,
-  };
-  const verified = await unwrapReply(anonymousApi.POST('/auth/verify', { body }));
-  const api = createApiClient(services.server, () => verified.token);
-  const account = verified.account.orgId ? verified.account : await joinOrganization(api, login);
-  await unwrapReply(api.POST('/me/pin', { body: { pin: TEST_PIN } }));
-  await savePinVerifier(services, account.id, TEST_PIN);
+  await sendCode(services, email);
+  const verified = await verifyCode(services, email, await readLatestCode(inboxUrl, email));
+  const account = await joinOrganization(services, verified, login);
+  await confirmPin(services, verified, TEST_PIN);
   const session = { ...verified, account: { ...account, hasPin: true } };
   await writeStoredSession(services, session);
   return session;

@@ -5,21 +5,22 @@ import { colors } from '../constants/theme';
 import { SignedInContext, useAppSelector } from '../store/hooks';
 import type { Runtime } from '../store/store';
 import { SignedInStack } from './SignedInStack';
+import { SignedOutStack } from './SignedOutStack';
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
 
 export function RootNavigator({ runtime }: { runtime: Runtime }): ReactNode {
-  const { account } = useAppSelector((state) => state.session);
+  const { account, isRestoring } = useAppSelector((state) => state.session);
   const { workspace } = runtime;
   const signedIn = useMemo(
     () => account && workspace && { account, workspace },
     [account, workspace],
   );
-  if (!signedIn) return null;
+  if (isRestoring) return null;
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer key={account?.id} theme={THEME} documentTitle={{ enabled: false }}>
       <SignedInContext value={signedIn}>
-        <SignedInStack />
+        {signedIn ? <SignedInStack /> : <SignedOutStack />}
       </SignedInContext>
     </NavigationContainer>
   );

@@ -1,31 +1,40 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { Header } from '../../components/navigation/Header';
 import { ListScreen } from '../../components/navigation/ListScreen';
-import { listUnsyncedItems } from '../../database/outbox';
+import { listUnsyncedItems, type OutboxItem } from '../../database/outbox';
+import { listUnsyncedUploads, type PhotoUpload } from '../../database/photoUploads';
+import type { SqlExecutor } from '../../services/sqlite/SqlDatabase';
 import { useAppSelector, useWorkspace } from '../../store/hooks';
 import { useDatabaseQuery } from '../../store/useQuery';
 import { getSyncCondition } from '../../sync/syncStatus';
+import { UploadCard } from '../photos/UploadCards';
 import { OutboxItemCard } from './OutboxItemCard';
+import { SyncButtons } from './SyncButtons';
+
+async function listUnsyncedWork(executor: SqlExecutor): Promise<(OutboxItem | PhotoUpload)[]> {
+  const work = [...(await listUnsyncedItems(executor)), ...(await listUnsyncedUploads(executor))];
+  return ['failed', 'pending'].flatMap((state) => work.filter((item) => item.state === state));
+}
 
 export function OutboxScreen(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useWorkspace();
   const status = useAppSelector((state) => state.sync);
-  const query = useDatabaseQuery(listUnsyncedItems);
+  const query = useDatabaseQuery(listUnsyncedWork);
   const condition = getSyncCondition(status);
   return (
     <ListScreen
       header={<Header title={t('sync.title')} />}
       query={query}
       items={query.data}
-      renderItem={(item) => <OutboxItemCard item={item} />}
+      renderItem={(item) =>
+        'payload' in item ? <OutboxItemCard item={item} /> : <UploadCard upload={item} />
+      }
       emptyState={
         <EmptyState
           icon={CloudCheck}
@@ -34,15 +43,7 @@ export function OutboxScreen(): ReactNode {
         />
       }
       onRefresh={sync.syncNow}
-      footer={
-        <Button
-          icon={RefreshCw}
-          label={t('sync.syncNow')}
-          isWide
-          isBusy={status.isSyncing}
-          onPress={sync.syncNow}
-        />
-      }
+      footer={<SyncButtons />}
     >
       {condition && <Notice message={t(`sync.stateMessage.${condition}`)} />}
     </ListScreen>

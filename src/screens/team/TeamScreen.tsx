@@ -54,7 +54,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactNode {
       }
     >
       {team && (
-        <PillToggle
+        <PillToggle<typeof tab>
           options={[
             { value: 'members', label: t('team.membersTab', { count: team.members.length }) },
             {
