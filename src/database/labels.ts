@@ -1,3 +1,4 @@
+import type { PrintableLabel } from '../domain/labels/content';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 import { IN_JSON_ARRAY } from './records';
 
@@ -11,4 +12,14 @@ export async function countPrintsByCode(
     [JSON.stringify(codes)],
   );
   return Object.fromEntries(rows.map((row) => [row.code, row.printCount]));
+}
+
+/** Omits each label that was printed after its `printCount` was read, as in a repeated tap. */
+export async function excludeStaleLabels(
+  executor: SqlExecutor,
+  labels: readonly PrintableLabel[],
+): Promise<PrintableLabel[]> {
+  const codes = labels.map((label) => label.code);
+  const printCounts = await countPrintsByCode(executor, codes);
+  return labels.filter((label) => (printCounts[label.code] ?? 0) <= label.printCount);
 }

@@ -9,8 +9,10 @@ import type { DocumentPrinter, FilePicker, FileSharer, FileStore } from './files
 import type { Haptics } from './haptics/Haptics';
 import type { LocationProvider } from './location/LocationProvider';
 import type { MapViewProps } from './map/MapView';
+import type { MeterLink } from './meter/MeterLink';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { ImageResizer, PhotoLibrary } from './photos/Photos';
+import type { LabelPrinter } from './printer/LabelPrinter';
 import type { SecureStore } from './secureStore/SecureStore';
 import type { DatabaseProvider } from './sqlite/SqlDatabase';
 import type { SystemServices } from './system/SystemServices';
@@ -32,6 +34,8 @@ export interface DeviceServices {
   filePicker: FilePicker;
   fileSharer: FileSharer;
   documentPrinter: DocumentPrinter;
+  labelPrinter: LabelPrinter;
+  meterLink: MeterLink;
   haptics: Haptics;
   DatePicker: ComponentType<DatePickerProps>;
   MapView: ComponentType<MapViewProps>;

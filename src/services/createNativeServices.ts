@@ -11,9 +11,12 @@ import { expoFileStore } from './files/expoFileStore';
 import { expoHaptics } from './haptics/expoHaptics';
 import { expoLocation } from './location/expoLocation';
 import { createMapLibreView } from './map/mapLibreView';
+import { createBlePlxRadio } from './meter/blePlxRadio';
+import { createMeterLink } from './meter/createMeterLink';
 import { netInfoMonitor } from './network/netInfoMonitor';
 import { expoImageResizer } from './photos/expoImageResizer';
 import { expoPhotoLibrary } from './photos/expoPhotoLibrary';
+import { tcpLabelPrinter } from './printer/tcpLabelPrinter';
 import { expoSecureStore } from './secureStore/expoSecureStore';
 import { expoDatabases } from './sqlite/expoDatabases';
 import { expoSystem } from './system/expoSystem';
@@ -35,6 +38,8 @@ export function createNativeServices(apiUrl: string): DeviceServices {
     filePicker: expoFilePicker,
     fileSharer: expoFileSharer,
     documentPrinter: expoDocumentPrinter,
+    labelPrinter: tcpLabelPrinter,
+    meterLink: createMeterLink(createBlePlxRadio(), systemClock),
     haptics: expoHaptics,
     DatePicker: NativeDatePicker,
     MapView: createMapLibreView(expoFileStore),

@@ -1,10 +1,11 @@
-import { createElement, useEffect } from 'react';
+import { type ElementType, useEffect } from 'react';
+import { jsx } from 'react/jsx-runtime';
 
 import type { Coordinates } from '../../src/domain/position';
 import { createEmitter } from '../../src/services/createEmitter';
 import type { MapViewProps } from '../../src/services/map/MapView';
 
-/** Renders host views by name, because headless tests cannot import React Native. */
+/** Calls `jsx` directly: compiled JSX imports React Native, which headless tests cannot load. */
 export function createFakeMapView() {
   const pressEmitter = createEmitter<Coordinates>();
   let latestProps: MapViewProps | null = null;
@@ -17,7 +18,7 @@ export function createFakeMapView() {
   function MapView(props: MapViewProps) {
     useEffect(() => registerMap(props), [props]);
     return props.markers.map(({ id, element, onPress }) =>
-      createElement('View', { key: id, onPress }, element),
+      jsx('View' as ElementType, { onPress, children: element }, id),
     );
   }
 

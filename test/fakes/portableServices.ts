@@ -3,7 +3,9 @@ import type { FileStore } from '../../src/services/files/Files';
 import { createFakeCamera } from './camera';
 import { createFakeClock } from './clock';
 import { createFakeDocumentPrinter } from './files';
+import { createFakeLabelPrinter } from './labelPrinter';
 import { createFakeLocation } from './location';
+import { createFakeMeterLink } from './meter';
 import { createFakeNetwork } from './network';
 import { createFakeHaptics, createFakeSystem } from './system';
 
@@ -25,6 +27,8 @@ export function createPortableFakes(
     photoLibrary: { pickPhotos: async () => [await createImage()] },
     imageResizer: { resizeImage: async (uri: string) => uri },
     documentPrinter: createFakeDocumentPrinter(files),
+    labelPrinter: createFakeLabelPrinter(),
+    meterLink: createFakeMeterLink(clock),
     haptics: createFakeHaptics(),
   };
 }

@@ -17,8 +17,11 @@ function traceRow(bits: string, rowIndex: number): string {
     .join('');
 }
 
+/** Encodes one segment, so a printer's own symbol for `text` is never larger than this one. */
 export function createQrShape(text: string): BarcodeShape {
-  const { size, data } = createQrCode(text, { errorCorrectionLevel: QR_ERROR_CORRECTION }).modules;
+  const { size, data } = createQrCode([{ data: text }], {
+    errorCorrectionLevel: QR_ERROR_CORRECTION,
+  }).modules;
   const rows = Array.from({ length: size }, (_, rowIndex) =>
     traceRow(data.slice(rowIndex * size, (rowIndex + 1) * size).join(''), rowIndex),
   );

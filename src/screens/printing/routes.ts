@@ -1,5 +1,19 @@
 import type { Flow } from '../../components/navigation/types';
+import type { SavedPrinter } from '../../domain/labels/printers';
+import { PrinterEditorScreen } from './PrinterEditorScreen';
+import { PrintersScreen } from './PrintersScreen';
+import { PrintLabelsScreen } from './PrintLabelsScreen';
 
-export type PrintingParams = Record<never, never>;
+export type PrintingParams = {
+  PrintLabels: { sampleIds: string[] };
+  Printers: undefined;
+  PrinterEditor: { printer?: SavedPrinter };
+};
 
-export const printingFlow: Flow<PrintingParams> = { screens: {} };
+export const printingFlow: Flow<PrintingParams> = {
+  screens: {
+    PrintLabels: PrintLabelsScreen,
+    Printers: PrintersScreen,
+    PrinterEditor: PrinterEditorScreen,
+  },
+};
