@@ -1258,6 +1258,64 @@ components:
       required:
       - currentPin
       - newPin
+    ClockOffsetDetails:
+      type: object
+      properties:
+        deviceName:
+          type: string
+        offsetSeconds:
+          type: integer
+      required:
+      - deviceName
+      - offsetSeconds
+    ClockOffsetReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - clock_offset
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/ClockOffsetDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
     CodeBlock:
       type: object
       properties:
@@ -1764,6 +1822,89 @@ components:
       - id
       - isComposite
       - parentSetId
+    CollectedTwiceDetails:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        eventName:
+          type: string
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        locationName:
+          type: string
+          nullable: true
+        sampleSets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetReference'
+        analyses:
+          type: array
+          items:
+            type: string
+        collectorNames:
+          type: array
+          items:
+            type: string
+      required:
+      - analyses
+      - collectorNames
+      - eventId
+      - eventName
+      - locationId
+      - locationName
+      - sampleSets
+    CollectedTwiceReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - collected_twice
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/CollectedTwiceDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
     CollectionEntry:
       type: object
       properties:
@@ -2677,6 +2818,82 @@ components:
       - labId
       - orgId
       - role
+    CustodyConflictDetails:
+      type: object
+      properties:
+        coolerName:
+          type: string
+        sealCode:
+          type: string
+          nullable: true
+        cause:
+          enum:
+          - branches
+          - voided_bottle
+          - bottle_in_two_coolers
+          type: string
+        codes:
+          type: array
+          items:
+            type: string
+        userNames:
+          type: array
+          items:
+            type: string
+      required:
+      - cause
+      - codes
+      - coolerName
+      - sealCode
+      - userNames
+    CustodyConflictReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - custody_conflict
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/CustodyConflictDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
     CustodyEvent:
       oneOf:
       - $ref: '#/components/schemas/CollectedEvent'
@@ -2700,6 +2917,75 @@ components:
           lab_received: '#/components/schemas/ReceiptEvent'
           rejected: '#/components/schemas/RejectedEvent'
           corrected: '#/components/schemas/CorrectedEvent'
+    CustodyGapDetails:
+      type: object
+      properties:
+        coolerName:
+          type: string
+        sealCode:
+          type: string
+          nullable: true
+        receiverName:
+          type: string
+        custodianName:
+          type: string
+          nullable: true
+        isSealScanned:
+          type: boolean
+      required:
+      - coolerName
+      - custodianName
+      - isSealScanned
+      - receiverName
+      - sealCode
+    CustodyGapReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - custody_gap
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/CustodyGapDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
     DeleteEventPayloadRequest:
       type: object
       properties:
@@ -2759,6 +3045,66 @@ components:
           format: uuid
       required:
       - id
+    DuplicateSetNameDetails:
+      type: object
+      properties:
+        name:
+          type: string
+        sampleSets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetReference'
+      required:
+      - name
+      - sampleSets
+    DuplicateSetNameReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - duplicate_set_name
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/DuplicateSetNameDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
     EditedPlanLineRequest:
       type: object
       properties:
@@ -2926,6 +3272,179 @@ components:
       required:
       - email
       - role
+    ItemDeferredDetails:
+      type: object
+      properties:
+        action:
+          type: string
+          nullable: true
+      required:
+      - action
+    ItemDeferredReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - item_deferred
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/ItemDeferredDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
+    ItemIdReusedDetails:
+      type: object
+      properties:
+        payload:
+          type: string
+      required:
+      - payload
+    ItemIdReusedReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - item_id_reused
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/ItemIdReusedDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
+    ItemRefusedDetails:
+      type: object
+      properties:
+        action:
+          type: string
+          nullable: true
+        errorCode:
+          type: string
+        errorMessage:
+          type: string
+      required:
+      - action
+      - errorCode
+      - errorMessage
+    ItemRefusedReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - item_refused
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/ItemRefusedDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
     ItemResult:
       type: object
       properties:
@@ -3951,6 +4470,144 @@ components:
           pattern: ^[0-9]{4}$
       required:
       - pin
+    PlanChangedDetails:
+      type: object
+      properties:
+        eventId:
+          type: string
+          format: uuid
+        eventName:
+          type: string
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        locationName:
+          type: string
+          nullable: true
+        sampleSets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetReference'
+        cause:
+          enum:
+          - line_edited
+          - line_deleted
+          - location_deleted
+          - event_cancelled
+          - reassigned
+          - project_archived
+          type: string
+        bottleCount:
+          type: integer
+        readingCount:
+          type: integer
+        photoCount:
+          type: integer
+        visitCount:
+          type: integer
+        differences:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanDifference'
+      required:
+      - bottleCount
+      - cause
+      - differences
+      - eventId
+      - eventName
+      - locationId
+      - locationName
+      - photoCount
+      - readingCount
+      - sampleSets
+      - visitCount
+    PlanChangedReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - plan_changed
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/PlanChangedDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
+    PlanDifference:
+      type: object
+      properties:
+        field:
+          enum:
+          - bottleType
+          - preservative
+          - analyses
+          - holdTimeHours
+          - requiresCooling
+          - matrix
+          - qcType
+          - depthTop
+          - depthBottom
+          - count
+          type: string
+        planned:
+          oneOf:
+          - type: string
+          - type: number
+          - type: boolean
+          - type: array
+            items:
+              type: string
+          nullable: true
+        collected:
+          oneOf:
+          - type: string
+          - type: number
+          - type: boolean
+          - type: array
+            items:
+              type: string
+          nullable: true
+      required:
+      - collected
+      - field
+      - planned
     PlanRecordIdRequest:
       type: object
       properties:
@@ -4827,6 +5484,89 @@ components:
       - subjectType
       - toUserId
       - type
+    ReceiptExceptionDetails:
+      type: object
+      properties:
+        coolerName:
+          type: string
+        sealCode:
+          type: string
+          nullable: true
+        receiverName:
+          type: string
+        isSealIntact:
+          type: boolean
+        temperatureC:
+          type: number
+          format: double
+        isTooWarm:
+          type: boolean
+        isIcePresent:
+          type: boolean
+        rejectedSamples:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedSample'
+        note:
+          type: string
+      required:
+      - coolerName
+      - isIcePresent
+      - isSealIntact
+      - isTooWarm
+      - note
+      - receiverName
+      - rejectedSamples
+      - sealCode
+      - temperatureC
+    ReceiptExceptionReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - receipt_exception
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/ReceiptExceptionDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
     ReceiveCoolerPayloadRequest:
       type: object
       properties:
@@ -5283,64 +6023,8 @@ components:
       - id
       - resolutionNote
     ReviewItem:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        kind:
-          enum:
-          - item_refused
-          - item_deferred
-          - item_id_reused
-          - clock_offset
-          - time_out_of_order
-          - plan_changed
-          - collected_twice
-          - duplicate_set_name
-          - custody_conflict
-          - custody_gap
-          - receipt_exception
-          type: string
-        projectId:
-          type: string
-          format: uuid
-          nullable: true
-        subjectId:
-          type: string
-          format: uuid
-        userId:
-          type: string
-          format: uuid
-          nullable: true
-        details:
-          type: object
-          additionalProperties: {}
-        createdAt:
-          type: string
-          format: date-time
-        resolvedAt:
-          type: string
-          format: date-time
-          nullable: true
-        resolvedBy:
-          type: string
-          format: uuid
-          nullable: true
-        resolutionNote:
-          type: string
-          maxLength: 2000
-      required:
-      - createdAt
-      - details
-      - id
-      - kind
-      - projectId
-      - resolutionNote
-      - resolvedAt
-      - resolvedBy
-      - subjectId
-      - userId
+      allOf:
+      - $ref: '#/components/schemas/TypedReviewItem'
     Sample:
       type: object
       properties:
@@ -6035,6 +6719,17 @@ components:
       - deviceId
       - issuedAt
       - token
+    SetReference:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     ShipCoolerPayloadRequest:
       type: object
       properties:
@@ -6349,6 +7044,89 @@ components:
       required:
       - invitations
       - members
+    TimeOutOfOrderDetails:
+      type: object
+      properties:
+        coolerName:
+          type: string
+        sealCode:
+          type: string
+          nullable: true
+        eventType:
+          enum:
+          - collected
+          - packed
+          - unpacked
+          - sealed
+          - shipped
+          - relinquished_received
+          - lab_received
+          - rejected
+          - corrected
+          type: string
+        deviceTime:
+          type: string
+          format: date-time
+        previousTime:
+          type: string
+          format: date-time
+        userName:
+          type: string
+      required:
+      - coolerName
+      - deviceTime
+      - eventType
+      - previousTime
+      - sealCode
+      - userName
+    TimeOutOfOrderReview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - time_out_of_order
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        subjectId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        details:
+          $ref: '#/components/schemas/TimeOutOfOrderDetails'
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        resolvedBy:
+          type: string
+          format: uuid
+          nullable: true
+        resolutionNote:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - details
+      - id
+      - kind
+      - projectId
+      - resolutionNote
+      - resolvedAt
+      - resolvedBy
+      - subjectId
+      - userId
     TransferDetails:
       type: object
       properties:
@@ -6774,6 +7552,33 @@ components:
       - sealCode
       - toLabId
       - toUserId
+    TypedReviewItem:
+      oneOf:
+      - $ref: '#/components/schemas/ItemRefusedReview'
+      - $ref: '#/components/schemas/ItemDeferredReview'
+      - $ref: '#/components/schemas/ItemIdReusedReview'
+      - $ref: '#/components/schemas/ClockOffsetReview'
+      - $ref: '#/components/schemas/TimeOutOfOrderReview'
+      - $ref: '#/components/schemas/PlanChangedReview'
+      - $ref: '#/components/schemas/CollectedTwiceReview'
+      - $ref: '#/components/schemas/DuplicateSetNameReview'
+      - $ref: '#/components/schemas/CustodyConflictReview'
+      - $ref: '#/components/schemas/CustodyGapReview'
+      - $ref: '#/components/schemas/ReceiptExceptionReview'
+      discriminator:
+        propertyName: kind
+        mapping:
+          item_refused: '#/components/schemas/ItemRefusedReview'
+          item_deferred: '#/components/schemas/ItemDeferredReview'
+          item_id_reused: '#/components/schemas/ItemIdReusedReview'
+          clock_offset: '#/components/schemas/ClockOffsetReview'
+          time_out_of_order: '#/components/schemas/TimeOutOfOrderReview'
+          plan_changed: '#/components/schemas/PlanChangedReview'
+          collected_twice: '#/components/schemas/CollectedTwiceReview'
+          duplicate_set_name: '#/components/schemas/DuplicateSetNameReview'
+          custody_conflict: '#/components/schemas/CustodyConflictReview'
+          custody_gap: '#/components/schemas/CustodyGapReview'
+          receipt_exception: '#/components/schemas/ReceiptExceptionReview'
     UnpackBottlesPayloadRequest:
       type: object
       properties:
