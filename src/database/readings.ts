@@ -7,6 +7,7 @@ import { findRecord, listRecords } from './records';
 export type VisitKey = Pick<Reading, 'eventId' | 'locationId'>;
 
 export interface LocationReadings {
+  visitKey: VisitKey;
   project: Project;
   event: SamplingEvent;
   location: Location;
@@ -32,7 +33,7 @@ export async function findLocationReadings(
   if (!event || !location || !project) return null;
   const clauses = 'WHERE eventId = ? AND locationId = ? ORDER BY +takenAt, rowid';
   const readings = await listRecords(executor, 'readings', clauses, [eventId, locationId]);
-  return { project, event, location, readings };
+  return { visitKey: { eventId, locationId }, project, event, location, readings };
 }
 
 export async function findLatestWaterLevel(

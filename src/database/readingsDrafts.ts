@@ -10,8 +10,12 @@ export interface ReadingDraft {
   capture?: { takenAt: string; values: CapturedValue[] };
 }
 
-export function buildDraftKey({ eventId, locationId }: VisitKey, formName: string): string {
-  return `readingDraft:${eventId}:${locationId}:${formName}`;
+export function buildReadingDraftKey({ eventId, locationId }: VisitKey): string {
+  return `readingDraft:${eventId}:${locationId}`;
+}
+
+export function buildPurgeDraftKey(visitKey: VisitKey, purgeRowId = 'nextRow'): string {
+  return `${buildReadingDraftKey(visitKey)}:${purgeRowId}`;
 }
 
 export async function readDraft(executor: SqlExecutor, key: string): Promise<ReadingDraft> {
@@ -24,4 +28,9 @@ export function writeDraft(
   draft: ReadingDraft | null,
 ): Promise<void> {
   return defineSetting<ReadingDraft>(key).writeValue(executor, draft);
+}
+
+export async function hasPurgeDraft(executor: SqlExecutor, visitKey: VisitKey): Promise<boolean> {
+  const { texts } = await readDraft(executor, buildPurgeDraftKey(visitKey));
+  return Object.values(texts).some(Boolean);
 }

@@ -4,12 +4,12 @@ from accounts.models import User
 from accounts.permissions import FIELD_ROLES
 from changes.registry import ActionData, Reference, register_action
 from changes.unit_of_work import UnitOfWork
-from common.errors import InvalidError
 from common.limits import MAX_TEXT_LENGTH
 from common.models import POSITION_FIELD_NAMES
 from common.serializers import ApiSerializer, RecordSerializer
 from fieldwork.models import Reading
 from fieldwork.models.observations import ReadingSource
+from fieldwork.references import get_event_location
 from projects.models import Location, SamplingEvent
 
 # A Go Direct meter has at most 32 channels.
@@ -58,9 +58,7 @@ def list_voided_references(data: ActionData) -> list[Reference]:
 @register_action("addReadings", AddReadingsSerializer, FIELD_ROLES, list_plan_references)
 def add_readings(work: UnitOfWork, author: User, data: ActionData) -> None:
     event = work.get_record(SamplingEvent, data["event_id"])
-    location = work.get_record(Location, data["location_id"])
-    if location.project_id != event.project_id:
-        raise InvalidError(f"Location {location.id} is not in the project of event {event.id}.")
+    get_event_location(work, event, data["location_id"])
     shared_fields = {name: value for name, value in data.items() if name != "values"}
     for value_fields in data["values"]:
         work.insert_record(

@@ -3,13 +3,11 @@ import { writeDraft } from '../../database/readingsDrafts';
 import { findRecord, getRecord } from '../../database/records';
 import { pickRecordPosition, type RecordPosition } from '../../domain/position';
 import { summarizeMeasurements } from '../../domain/readings/parameters';
-import type { ActionData, Reading } from '../../domain/records';
+import type { ReadingValue } from '../../domain/readings/purgeRowForm';
+import type { Reading } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
-
-/** `meterId` is null for a typed value. */
-export type ReadingValue = Omit<ActionData<'addReadings'>['values'][number], 'id'>;
 
 export interface ReadingEntry extends VisitKey {
   values: readonly ReadingValue[];

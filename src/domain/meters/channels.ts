@@ -1,4 +1,5 @@
 import { MAX_MAGNITUDE } from '../../constants/limits';
+import { formatDecimal } from '../numbers';
 import type { Measurement } from '../readings/parameters';
 
 export const STABLE_VALUE_COUNT = 3;
@@ -40,4 +41,8 @@ export function isChannelStable({ values, fractionDigits }: MeterChannel): boole
   const stepCounts = values.map((value) => Math.round(value * 10 ** fractionDigits));
   const span = Math.max(...stepCounts) - Math.min(...stepCounts);
   return span <= 1 || span * 100 <= Math.min(...stepCounts.map(Math.abs)) * MAX_SPAN_PERCENT;
+}
+
+export function formatChannelValues({ values, fractionDigits }: MeterChannel): string[] {
+  return values.map((value) => formatDecimal(value, fractionDigits));
 }

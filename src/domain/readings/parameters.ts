@@ -57,6 +57,10 @@ export function getDisplayUnit({ parameter, unit }: Omit<Measurement, 'value'>):
   return unit === getParameterLabel(parameter) ? '' : unit;
 }
 
+export function getParameterDisplayUnit(parameter: ParameterKey, lengthUnit: LengthUnit): string {
+  return getDisplayUnit({ parameter, unit: getParameterUnit(parameter, lengthUnit) });
+}
+
 /** Returns text such as `612 µS/cm`, or `7.00` for pH. */
 export function formatMeasurement(measurement: Measurement): string {
   return `${formatReadingValue(measurement)} ${getDisplayUnit(measurement)}`.trim();

@@ -1,5 +1,8 @@
+import { t } from '../../i18n';
 import { groupBy } from '../collections';
+import { formatDecimal } from '../numbers';
 import type { Reading } from '../records';
+import { joinDetails } from '../text';
 import type { ParameterKey } from './parameters';
 
 /** The columns of a purge log, in typing order. */
@@ -65,4 +68,12 @@ export function groupPurgeRows(readings: readonly Reading[]): PurgeRow[] {
     },
   );
   return addRunningTotals(rows);
+}
+
+/** Returns text such as `30 min · 6.0 L purged`. */
+export function describePurgeTotals({ elapsedMinutes, purgedLiters }: PurgeRow): string {
+  return joinDetails(
+    t('readings.purge.minutes', { minutes: Math.round(elapsedMinutes) }),
+    purgedLiters !== null && t('readings.purge.purged', { liters: formatDecimal(purgedLiters, 1) }),
+  );
 }

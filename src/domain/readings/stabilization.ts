@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import { formatDecimal } from '../numbers';
 import type { Project, Schemas } from '../records';
-import { getDisplayUnit, getParameterUnit, type LengthUnit } from './parameters';
+import { getParameterDisplayUnit, type LengthUnit } from './parameters';
 import { isPurgeParameter, type PurgeParameter, type PurgeRow } from './purgeRows';
 
 export const STABILIZATION_ROW_COUNT = 3;
@@ -63,7 +63,7 @@ export function assessStabilization(
 /** Returns text such as `within 10% or under 5 NTU`. */
 export function describeCriterion(criterion: PurgeCriterion, lengthUnit: LengthUnit): string {
   const { parameter, tolerance, isPercent, stableBelow } = criterion;
-  const unit = getDisplayUnit({ parameter, unit: getParameterUnit(parameter, lengthUnit) });
+  const unit = getParameterDisplayUnit(parameter, lengthUnit);
   const appendUnit = (value: number): string => `${formatDecimal(value)}\u00A0${unit}`.trim();
   const span = isPercent ? `${formatDecimal(tolerance)}%` : appendUnit(tolerance);
   return stableBelow === null

@@ -1,0 +1,4 @@
+import type { Meter } from '../services/meter/MeterLink';
+import { defineSetting } from './settings';
+
+export const lastMeterSetting = defineSetting<Meter>('lastMeter');

@@ -1,0 +1,61 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Disc } from '../../../components/cards/Disc';
+import { RowCard } from '../../../components/cards/Row';
+import { PositionLine } from '../../../components/position/PositionLine';
+import type { LocationReadings } from '../../../database/readings';
+import { describeMeasurement } from '../../../domain/readings/parameters';
+import type { ReadingGroup } from '../../../domain/readings/readingGroups';
+import { describeWaterElevation } from '../../../domain/readings/waterLevel';
+import { joinDetails } from '../../../domain/text';
+import { formatDateTime } from '../../../domain/times';
+import { ReadingSheet, VoidLabel } from './ReadingSheet';
+
+const ICONS = { manual: PencilLine, bluetooth: Bluetooth, purge: ChartLine };
+
+interface ReadingCardProps {
+  records: LocationReadings;
+  group: ReadingGroup;
+}
+
+export function ReadingCard({ records, group: { id, readings } }: ReadingCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { location, project } = records;
+  const [firstReading] = readings;
+  const isPurgeRow = firstReading.purgeRowId !== null;
+  const validReadings = readings.filter((reading) => !reading.voidReason);
+  const isVoided = validReadings.length === 0;
+  const details = validReadings.map((reading) =>
+    isPurgeRow
+      ? describeMeasurement(reading)
+      : describeWaterElevation(reading, location, project.lengthUnit),
+  );
+  return (
+    <>
+      <RowCard
+        title={isPurgeRow ? t('readings.row.title') : describeMeasurement(firstReading)}
+        detail={joinDetails(...details, !isPurgeRow && firstReading.meterId)}
+        leading={
+          <Disc
+            icon={isVoided ? Ban : ICONS[isPurgeRow ? 'purge' : firstReading.source]}
+            tone={isVoided ? 'danger' : 'brand'}
+          />
+        }
+        onPress={() => setIsOpen(true)}
+      >
+        {isVoided && <VoidLabel reading={firstReading} />}
+        <PositionLine
+          timeText={formatDateTime(firstReading.takenAt, project.timeZone)}
+          position={firstReading}
+        />
+      </RowCard>
+      {isOpen && <ReadingSheet records={records} groupId={id} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
