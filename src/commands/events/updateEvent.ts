@@ -8,8 +8,8 @@ import {
   buildEditedRows,
   listAddedLines,
   listEditedLines,
-  subtractIds,
 } from '../../domain/planning/planChanges';
+import { excludeItems } from '../../domain/planning/selection';
 import type { SamplingEvent } from '../../domain/records';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
@@ -31,8 +31,8 @@ export function updateEvent(
     const changes = pickChangedFields<EventValues>(original.event, draft.values);
     const shouldPublish = draft.shouldPublish && current.event.status === 'draft';
     const plan = {
-      addedLocationIds: subtractIds(draft.locationIds, original.event.locationIds),
-      removedLocationIds: subtractIds(original.event.locationIds, draft.locationIds),
+      addedLocationIds: excludeItems(draft.locationIds, original.event.locationIds),
+      removedLocationIds: excludeItems(original.event.locationIds, draft.locationIds),
       addedLines: listAddedLines(draft.lines, () => crypto.createUuid()),
       editedLines: listEditedLines(original.plannedSamples, draft.lines),
     };
@@ -44,7 +44,7 @@ export function updateEvent(
     const event: SamplingEvent = {
       ...current.event,
       ...changes,
-      locationIds: subtractIds([...locationIds], plan.removedLocationIds),
+      locationIds: excludeItems([...locationIds], plan.removedLocationIds),
       status: shouldPublish ? 'published' : current.event.status,
       updatedAt: now,
     };

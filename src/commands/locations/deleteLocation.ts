@@ -1,7 +1,7 @@
 import { listProjectEvents } from '../../database/events';
 import { getRecord, IN_JSON_ARRAY, listRecords } from '../../database/records';
 import { isEventEditable } from '../../domain/planning/eventRules';
-import { subtractIds } from '../../domain/planning/planChanges';
+import { excludeItems } from '../../domain/planning/selection';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
 
@@ -28,7 +28,7 @@ export function deleteLocation(workspace: Workspace, id: string): Promise<void> 
         locations: [{ ...location, isDeleted: true }],
         samplingEvents: events.map((event) => ({
           ...event,
-          locationIds: subtractIds(event.locationIds, [id]),
+          locationIds: excludeItems(event.locationIds, [id]),
         })),
         plannedSamples: plannedSamples.map((sample) => ({ ...sample, isDeleted: true })),
       },

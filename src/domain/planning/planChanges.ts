@@ -52,9 +52,3 @@ export function buildEditedRows(
     }),
   );
 }
-
-/** Returns the elements of `ids` that are not in `excludedIds`. */
-export function subtractIds<Id>(ids: readonly Id[], excludedIds: readonly Id[]): Id[] {
-  const excluded = new Set(excludedIds);
-  return ids.filter((id) => !excluded.has(id));
-}

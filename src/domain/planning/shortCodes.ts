@@ -1,6 +1,6 @@
 // server/projects/short_codes.py passes the same fixture.
 
-export const MAX_SHORT_CODE_LENGTH = 8;
+const MAX_SHORT_CODE_LENGTH = 8;
 const FALLBACK_CODE = 'LOC';
 
 /** Shortens the longest word until the code fits. Numbers stay whole. */
