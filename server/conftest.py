@@ -1,4 +1,5 @@
 import pytest
+from django.db import connection
 
 from accounts.tests.factories import LabFactory, OrganizationFactory, UserFactory
 from projects.tests.factories import (
@@ -8,6 +9,13 @@ from projects.tests.factories import (
     SamplingEventFactory,
 )
 from sync.tests.phone import Phone
+
+
+@pytest.fixture(scope="session")
+def django_db_setup(django_db_setup, django_db_blocker):
+    """Disables the TRUNCATE trigger, because transactional tests end by truncating every table."""
+    with django_db_blocker.unblock(), connection.cursor() as cursor:
+        cursor.execute("ALTER TABLE custody_custodyevent DISABLE TRIGGER refuse_truncate")
 
 
 @pytest.fixture

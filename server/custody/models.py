@@ -44,6 +44,8 @@ class Cooler(ProjectRecord):
     lab = models.ForeignKey(Lab, models.PROTECT)
     created_by = models.ForeignKey(User, models.PROTECT, related_name="+")
     created_at = models.DateTimeField()
+    # The codes of bottles that were packed before they had synced, so without a `packed` event.
+    code_only_bottles = ArrayField(models.CharField(max_length=MAX_CODE_LENGTH), default=list)
 
     # A rule derives the remaining fields from the custody events.
     status = models.CharField(max_length=16, choices=CoolerStatus, default=CoolerStatus.OPEN)
@@ -92,7 +94,14 @@ class CustodyEvent(ProjectRecord):
                 name="one_first_event_per_sample",
             ),
         )
-        indexes = (models.Index(fields=["project", "subject_type", "device_time"]),)
+        indexes = (
+            models.Index(fields=["project", "subject_type", "device_time"]),
+            models.Index(
+                models.F("details__coolerId"),
+                condition=models.Q(type="packed"),
+                name="packed_events_by_cooler",
+            ),
+        )
 
 
 class Seal(ProjectRecord):
@@ -121,3 +130,13 @@ class TransferOffer(ProjectRecord, PositionFields):
     last_event_id = models.UUIDField()
     last_event_hash = models.CharField(max_length=64)
     cancelled_at = models.DateTimeField(null=True)
+
+
+class LabNotice(models.Model):
+    """An email that a lab is owed. It is pending until `sent_at` is set."""
+
+    seal = models.ForeignKey(Seal, models.PROTECT, related_name="notices")
+    reason = models.CharField(max_length=16)
+    instructions_digest = models.CharField(max_length=64)
+    contents_digest = models.CharField(max_length=64)
+    sent_at = models.DateTimeField(null=True, db_index=True)

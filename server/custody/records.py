@@ -15,6 +15,7 @@ class CoolerSerializer(RecordSerializer):
             "lab_id",
             "created_by_id",
             "created_at",
+            "code_only_bottles",
             "status",
             "custodian_id",
             "seal_code",

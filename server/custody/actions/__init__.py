@@ -1,3 +1,3 @@
-from custody.serializers import events
+from custody.actions import coolers, offers, packing, receipts
 
-__all__ = ["events"]
+__all__ = ["coolers", "offers", "packing", "receipts"]

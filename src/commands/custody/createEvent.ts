@@ -1,5 +1,6 @@
 import { listRecordsByKey } from '../../database/records';
 import { AppError } from '../../domain/AppError';
+import type { CoolerState } from '../../domain/custody/coolerState';
 import type { EventLink, EventOf, EventType } from '../../domain/custody/events';
 import { GENESIS_HASH, hashEvent } from '../../domain/custody/hash';
 import { findLatestEvent } from '../../domain/custody/order';
@@ -65,6 +66,15 @@ export async function createEvent<Type extends EventType>(
     syncedAt: null,
   };
   return { ...event, hash: await hashEvent(event, crypto.hashText) } as unknown as EventOf<Type>;
+}
+
+/** Builds the event that extends the cooler's latest event on this phone. */
+export function createCoolerEvent<Type extends EventType>(
+  scope: EventScope,
+  { cooler, latestEvent: previous }: CoolerState,
+  values: EventValues<Type>,
+): Promise<EventOf<Type>> {
+  return createEvent(scope, { ...values, subjectType: 'cooler', subjectId: cooler.id, previous });
 }
 
 /** Builds the event that extends the latest event of the bottle `sampleId` on this phone. */

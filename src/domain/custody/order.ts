@@ -3,7 +3,8 @@ import type { CustodyEvent } from '../records';
 
 /** Orders by `deviceTime`, then id. Both are fixed-width ASCII. */
 export function compareEventTimes(left: CustodyEvent, right: CustodyEvent): number {
-  return left.deviceTime + left.id < right.deviceTime + right.id ? -1 : 1;
+  if (left.deviceTime !== right.deviceTime) return left.deviceTime < right.deviceTime ? -1 : 1;
+  return left.id < right.id ? -1 : 1;
 }
 
 /**

@@ -1,1 +1,47 @@
-export const chain = { actions: {}, errors: {} };
+export const chain = {
+  actions: {
+    acceptOffer: 'Accept cooler',
+    cancelOffer: 'Cancel hand-over',
+    createCooler: 'New cooler',
+    offerCooler: 'Hand over cooler',
+    openCooler: 'Open seal',
+    packBottles: 'Pack bottles',
+    receiveCooler: 'Receive cooler',
+    sealCooler: 'Seal cooler',
+    shipCooler: 'Ship cooler',
+    unpackBottles: 'Take out bottles',
+    updateCooler: 'Edit cooler',
+  },
+  errors: {
+    bottle_in_other_cooler: '{{code}} is already in {{coolerName}}. Take it out there first.',
+    bottle_other_project: '{{code}} belongs to another project. Pack it in that project’s cooler.',
+    bottle_unrecognized: 'That is not a bottle code. A bottle code looks like P12-MW3-0007.',
+    bottle_voided: '{{code}} was voided, so it cannot be packed.',
+    broken_chain:
+      'This record does not fit the chain of custody on the server. Export it and tell your project manager.',
+    chain_not_synced: 'Part of this record has not reached this phone yet. Sync, then try again.',
+    cooler_empty: 'Pack at least one bottle before sealing.',
+    cooler_full: 'A cooler holds at most {{limit}} bottles. Start another cooler.',
+    cooler_not_sealed: 'This cooler is not sealed.',
+    cooler_received: 'The lab has already received this cooler.',
+    cooler_sealed: 'This cooler is already sealed. Open the seal to change it.',
+    handover_expired: 'The ten minutes for this hand-over have passed. Send a new code.',
+    not_custodian: 'Only the person who holds this cooler can do that.',
+    not_recipient: 'This cooler is being handed to someone else.',
+    offer_accepted: 'This hand-over has already been accepted.',
+    offer_cancelled: 'This hand-over was cancelled.',
+    offer_not_synced:
+      'The hand-over has not reached the server yet. Check the unsynced items, or use two phones.',
+    offer_outdated: 'This cooler has moved on since that hand-over was started.',
+    offer_pending: 'A hand-over of this cooler is waiting. Cancel it first.',
+    offer_to_self: 'You already hold this cooler. It has to go to someone else.',
+    lab_required: 'Choose a lab.',
+    reason_required: 'Give a reason.',
+    seal_mismatch:
+      'The printed seal does not match the record of this cooler. Tell the project manager.',
+    seal_replaced: 'Seal {{sealCode}} has been replaced. Scan the cooler’s newest seal.',
+    seal_unrecognized: 'That is not a Vialtrail custody seal. Scan the seal on the cooler.',
+    seal_wrong_cooler: 'Seal {{sealCode}} belongs to a different cooler.',
+    wrong_lab: 'This cooler is sealed for a different lab.',
+  },
+};
