@@ -44,6 +44,7 @@ export async function openWorkspace(
     },
     async close() {
       sync.stop();
+      services.meterLink.disconnectMeter();
       await database.close();
     },
   };
