@@ -2089,15 +2089,11 @@ components:
           type: string
         type:
           enum:
-          - collected
-          - packed
-          - unpacked
           - sealed
           - shipped
           - relinquished_received
           - lab_received
           - rejected
-          - corrected
           type: string
         coolerId:
           type: string
@@ -6023,8 +6019,32 @@ components:
       - id
       - resolutionNote
     ReviewItem:
-      allOf:
-      - $ref: '#/components/schemas/TypedReviewItem'
+      oneOf:
+      - $ref: '#/components/schemas/ItemRefusedReview'
+      - $ref: '#/components/schemas/ItemDeferredReview'
+      - $ref: '#/components/schemas/ItemIdReusedReview'
+      - $ref: '#/components/schemas/ClockOffsetReview'
+      - $ref: '#/components/schemas/TimeOutOfOrderReview'
+      - $ref: '#/components/schemas/PlanChangedReview'
+      - $ref: '#/components/schemas/CollectedTwiceReview'
+      - $ref: '#/components/schemas/DuplicateSetNameReview'
+      - $ref: '#/components/schemas/CustodyConflictReview'
+      - $ref: '#/components/schemas/CustodyGapReview'
+      - $ref: '#/components/schemas/ReceiptExceptionReview'
+      discriminator:
+        propertyName: kind
+        mapping:
+          item_refused: '#/components/schemas/ItemRefusedReview'
+          item_deferred: '#/components/schemas/ItemDeferredReview'
+          item_id_reused: '#/components/schemas/ItemIdReusedReview'
+          clock_offset: '#/components/schemas/ClockOffsetReview'
+          time_out_of_order: '#/components/schemas/TimeOutOfOrderReview'
+          plan_changed: '#/components/schemas/PlanChangedReview'
+          collected_twice: '#/components/schemas/CollectedTwiceReview'
+          duplicate_set_name: '#/components/schemas/DuplicateSetNameReview'
+          custody_conflict: '#/components/schemas/CustodyConflictReview'
+          custody_gap: '#/components/schemas/CustodyGapReview'
+          receipt_exception: '#/components/schemas/ReceiptExceptionReview'
     Sample:
       type: object
       properties:
@@ -7552,33 +7572,6 @@ components:
       - sealCode
       - toLabId
       - toUserId
-    TypedReviewItem:
-      oneOf:
-      - $ref: '#/components/schemas/ItemRefusedReview'
-      - $ref: '#/components/schemas/ItemDeferredReview'
-      - $ref: '#/components/schemas/ItemIdReusedReview'
-      - $ref: '#/components/schemas/ClockOffsetReview'
-      - $ref: '#/components/schemas/TimeOutOfOrderReview'
-      - $ref: '#/components/schemas/PlanChangedReview'
-      - $ref: '#/components/schemas/CollectedTwiceReview'
-      - $ref: '#/components/schemas/DuplicateSetNameReview'
-      - $ref: '#/components/schemas/CustodyConflictReview'
-      - $ref: '#/components/schemas/CustodyGapReview'
-      - $ref: '#/components/schemas/ReceiptExceptionReview'
-      discriminator:
-        propertyName: kind
-        mapping:
-          item_refused: '#/components/schemas/ItemRefusedReview'
-          item_deferred: '#/components/schemas/ItemDeferredReview'
-          item_id_reused: '#/components/schemas/ItemIdReusedReview'
-          clock_offset: '#/components/schemas/ClockOffsetReview'
-          time_out_of_order: '#/components/schemas/TimeOutOfOrderReview'
-          plan_changed: '#/components/schemas/PlanChangedReview'
-          collected_twice: '#/components/schemas/CollectedTwiceReview'
-          duplicate_set_name: '#/components/schemas/DuplicateSetNameReview'
-          custody_conflict: '#/components/schemas/CustodyConflictReview'
-          custody_gap: '#/components/schemas/CustodyGapReview'
-          receipt_exception: '#/components/schemas/ReceiptExceptionReview'
     UnpackBottlesPayloadRequest:
       type: object
       properties:
