@@ -8,4 +8,7 @@ class MonitorConfig(AppConfig):
     name = "monitor"
 
     def ready(self) -> None:
+        # The import registers an OpenAPI extension.
+        import monitor.review_schema  # noqa: F401
+
         changes_committed.connect(notify_sockets)

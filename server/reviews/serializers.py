@@ -1,12 +1,9 @@
-from rest_framework import serializers
-
 from common.serializers import RecordSerializer
 from reviews.models import ReviewItem
 
 
+# `monitor.review_schema` describes it in the OpenAPI file, as a union by `kind`.
 class ReviewItemSerializer(RecordSerializer):
-    details = serializers.DictField()
-
     class Meta:
         model = ReviewItem
         fields = (

@@ -1,5 +1,22 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+
 import type { Flow } from '../../components/navigation/types';
+import { MANAGER_ROLES } from '../../domain/roles';
+import { MonitorScreen } from './MonitorScreen';
+import { ReviewItemScreen } from './review/ReviewItemScreen';
+import { ProjectReviewsScreen, ReviewTab } from './review/ReviewListScreens';
 
-export type MonitorParams = Record<never, never>;
+export type MonitorParams = {
+  Monitor: { projectId: string; eventId?: string };
+  ProjectReviews: { projectId: string };
+  ReviewItem: { reviewItemId: string };
+};
 
-export const monitorFlow: Flow<MonitorParams> = { screens: {} };
+export const monitorFlow: Flow<MonitorParams> = {
+  screens: {
+    Monitor: MonitorScreen,
+    ProjectReviews: ProjectReviewsScreen,
+    ReviewItem: ReviewItemScreen,
+  },
+  tabs: [{ name: 'Review', icon: Inbox, roles: MANAGER_ROLES, component: ReviewTab }],
+};
