@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { ApiClient } from '../services/api/apiClient';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 import { useAccount, useWorkspace } from './hooks';
@@ -20,10 +22,21 @@ function useCachedQuery<Data>(
   loadData: () => Promise<Data>,
 ): QueryResult<Data> {
   const cacheKey = JSON.stringify([useAccount().id, getQueryId(query), queryArguments]);
-  const { data, error, refetch } = queryApi.useRunQuery(
-    { cacheKey, source, loadData },
-    { selectFromResult },
-  );
+  return useQueryRequest({ cacheKey, source, loadData });
+}
+
+/** `request.cacheKey` must cover every value that `request.loadData` depends on. */
+export function useQueryRequest<Data>(
+  request: QueryRequest,
+  pollIntervalMs = 0,
+): QueryResult<Data> {
+  // RTK Query reruns a failed query for each new argument, so a new `loadData` per render loops.
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- cacheKey identifies the request
+  const stableRequest = useMemo(() => request, [request.cacheKey]);
+  const { data, error, refetch } = queryApi.useRunQuery(stableRequest, {
+    selectFromResult,
+    pollingInterval: pollIntervalMs,
+  });
   return { data: data as Data | undefined, error, refetch };
 }
 

@@ -18,9 +18,8 @@ import { Screen } from '../../components/navigation/Screen';
 import type { ScreenProps } from '../../components/navigation/types';
 import type { Session } from '../../domain/records';
 import { useServices } from '../../store/hooks';
-import { queryApi } from '../../store/queryApi';
 import { useAsyncAction } from '../../store/useAsyncAction';
-import type { QueryResult } from '../../store/useQuery';
+import { type QueryResult, useQueryRequest } from '../../store/useQuery';
 import { openNextStep } from './signInSteps';
 import { StepHeading } from './StepHeading';
 
@@ -28,15 +27,14 @@ const POLL_INTERVAL_MS = 10_000;
 
 function useJoinOptions(session: Session): QueryResult<JoinOptions> {
   const services = useServices();
-  const { data, error, refetch } = queryApi.useRunQuery(
+  return useQueryRequest(
     {
       cacheKey: `joinOptions.${session.account.id}`,
       source: 'server',
       loadData: () => fetchJoinOptions(services, session),
     },
-    { pollingInterval: POLL_INTERVAL_MS },
+    POLL_INTERVAL_MS,
   );
-  return { data: data as JoinOptions | undefined, error, refetch };
 }
 
 export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactNode {
