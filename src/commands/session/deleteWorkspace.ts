@@ -1,4 +1,5 @@
 import { getDatabaseFileName } from '../../database/userDatabase';
+import { deleteSharedFiles } from '../../services/files/sharing';
 import { deletePhotoFiles } from '../../sync/photoFiles';
 import type { Workspace } from '../Workspace';
 import { createAccountApi } from './accountApi';
@@ -13,6 +14,7 @@ export async function deleteWorkspace(workspace: Workspace): Promise<void> {
   await deletePinVerifier(services, userId);
   await services.databases.deleteDatabase(getDatabaseFileName(userId));
   await deletePhotoFiles(services.files, userId);
+  await deleteSharedFiles(services.files);
   // Offline the request fails, and the token, of which no copy remains, expires by itself.
   await createAccountApi(services, session)
     .POST('/auth/sign-out')

@@ -4,7 +4,7 @@ export const sync = {
   export: 'Export',
   exportItem: 'Export {{title}}',
   failed: 'Not accepted',
-  itemCount_zero: 'all synced',
+  itemCount_zero: 'nothing to send',
   itemCount_one: '{{count}} unsynced item',
   itemCount_other: '{{count}} unsynced items',
   retry: 'Retry',

@@ -48,7 +48,13 @@ export function CodeEntry({ onSubmit, onResend }: CodeEntryProps): ReactNode {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [resendCount, setResendCount] = useState(0);
-  const submit = useAsyncAction(onSubmit);
+  const submit = useAsyncAction((enteredCode: string) =>
+    onSubmit(enteredCode).catch((failure: unknown) => {
+      // A full input takes no further digit or paste, so a refused code is cleared.
+      if (!isUnreachable(failure)) setCode('');
+      throw failure;
+    }),
+  );
   const resend = useAsyncAction(async () => {
     submit.clearError();
     await onResend();

@@ -10,11 +10,11 @@ interface PinLayoutProps {
   children: ReactNode;
 }
 
-/** Centers a keypad vertically, for one-handed use. */
+/** Aligns a keypad to the bottom, so its keys stay still when the text above them changes. */
 export function PinLayout({ title, userName, children }: PinLayoutProps): ReactNode {
   return (
     <Screen header={<Header title={title} subtitle={userName} />}>
-      <View className="grow justify-center gap-1">{children}</View>
+      <View className="grow justify-end gap-1">{children}</View>
     </Screen>
   );
 }

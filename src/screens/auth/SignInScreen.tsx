@@ -68,6 +68,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         name="email"
         label={t('auth.email')}
         hint={t('auth.emailHint')}
+        placeholder={t('auth.emailPlaceholder')}
         autoComplete="email"
         enterKeyHint="send"
         onSubmitEditing={send.run}

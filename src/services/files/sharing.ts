@@ -1,5 +1,7 @@
 import type { Bytes, DocumentPrinter, FileSharer, FileStore } from './Files';
 
+const SHARED_DIRECTORY = 'exports';
+
 interface SharingServices {
   files: FileStore;
   fileSharer: FileSharer;
@@ -13,7 +15,7 @@ export async function shareBytes(
   mimeType: string,
   bytes: Bytes,
 ): Promise<void> {
-  const uri = files.getCacheUri(`exports/${fileName.replace(/[^\w.-]+/g, '-')}`);
+  const uri = files.getCacheUri(`${SHARED_DIRECTORY}/${fileName.replace(/[^\w.-]+/g, '-')}`);
   await files.writeFile(uri, bytes);
   await fileSharer.shareFile(uri, mimeType);
 }
@@ -27,4 +29,8 @@ export async function sharePdf(
   const bytes = await services.files.readFile(temporaryUri);
   await services.files.deleteFile(temporaryUri);
   await shareBytes(services, fileName, 'application/pdf', bytes);
+}
+
+export function deleteSharedFiles(files: FileStore): Promise<void> {
+  return files.deleteDirectory(files.getCacheUri(SHARED_DIRECTORY));
 }
