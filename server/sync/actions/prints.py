@@ -7,6 +7,7 @@ from accounts.models import User
 from accounts.permissions import FIELD_ROLES
 from changes.registry import ActionData, Reference, register_action
 from changes.unit_of_work import UnitOfWork
+from common.errors import InvalidError
 from common.serializers import RecordSerializer
 from custody.models import Cooler
 from fieldwork.models import LabelPrint, Sample
@@ -47,7 +48,7 @@ def resolve_project_id(work: UnitOfWork, label: ActionData) -> UUID:
         return work.get_record(Cooler, label["cooler_id"]).project_id
     sample = work.get_record(Sample, label["sample_id"])
     if label["code"] != sample.code:
-        raise serializers.ValidationError(f"code is not the code of sample {sample.id}.")
+        raise InvalidError(f"code is not the code of sample {sample.id}.")
     return sample.project_id
 
 

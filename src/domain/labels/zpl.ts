@@ -10,7 +10,7 @@ interface Layout {
   qrSize: number;
   codeFontSize: number;
   rowFontSize: number;
-  /** The top of each line of each row. A row below the QR code uses the full width. */
+  /** The top of each line of each row that fits. A row below the QR code uses the full width. */
   rowTops: number[][];
   barcode?: { top: number; height: number };
 }
@@ -50,7 +50,7 @@ const LAYOUTS: Record<LabelContent['kind'], Record<1 | 2, Layout>> = {
       qrSize: 325,
       codeFontSize: 44,
       rowFontSize: 28,
-      rowTops: [[78], [122], [162], [202], [242], [282, 314]],
+      rowTops: [[78], [122], [162], [202], [242], [282], [348]],
     },
   },
 };

@@ -3,9 +3,11 @@ import type { SavedPrinter } from '../../domain/labels/printers';
 import { PrinterEditorScreen } from './PrinterEditorScreen';
 import { PrintersScreen } from './PrintersScreen';
 import { PrintLabelsScreen } from './PrintLabelsScreen';
+import { PrintSealScreen } from './PrintSealScreen';
 
 export type PrintingParams = {
   PrintLabels: { sampleIds: string[] };
+  PrintSeal: { coolerId: string };
   Printers: undefined;
   PrinterEditor: { printer?: SavedPrinter };
 };
@@ -13,6 +15,7 @@ export type PrintingParams = {
 export const printingFlow: Flow<PrintingParams> = {
   screens: {
     PrintLabels: PrintLabelsScreen,
+    PrintSeal: PrintSealScreen,
     Printers: PrintersScreen,
     PrinterEditor: PrinterEditorScreen,
   },
