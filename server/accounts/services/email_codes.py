@@ -54,7 +54,7 @@ def consume_code(key: str, code: str) -> None:
             raise ApiError(400, "code_expired", "There is no current code.")
         if row.attempt_count >= MAX_CODE_ATTEMPTS:
             raise ApiError(400, "code_locked", f"The code has had {MAX_CODE_ATTEMPTS} attempts.")
-        if constant_time_compare(row.code_hash, hash_code(email, code)):
+        if constant_time_compare(row.code_hash, hash_code(key, code)):
             row.delete()
             return
         row.attempt_count += 1
