@@ -1,16 +1,16 @@
 import { groupBy, indexById } from '../domain/collections';
 import {
-  type BottleCounts,
   buildEventProgress,
   buildLocationProgress,
   type EventProgress,
+  type LocationTotals,
   type PlanCounts,
 } from '../domain/fieldwork/progress';
 import type { Location, LocationVisit, SamplingEvent } from '../domain/records';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 import { IN_JSON_ARRAY, listRecordsByKey } from './records';
 
-interface LocationCounts extends BottleCounts {
+interface LocationCounts extends LocationTotals {
   eventId: string;
   locationId: string | null;
   setCount: number;
@@ -21,31 +21,32 @@ const LINE_COUNTS_SQL = `
   SELECT eventId, locationId, data ->> 'count' AS plannedCount,
     MIN(data ->> 'count', (
       SELECT COUNT(*) FROM samples WHERE plannedSampleId = plannedSamples.id AND voidReason = ''
-    )) AS collectedCount
+    )) AS collectedCount,
+    NULLIF(data ->> 'qcType', 'none') AS qcType
   FROM plannedSamples WHERE eventId ${IN_JSON_ARRAY} AND NOT data ->> 'isDeleted'`;
 
 const LOCATION_COUNTS_SQL = `
-  SELECT eventId, locationId, SUM(plannedCount) AS plannedCount,
+  SELECT eventId, locationId, MIN(qcType) AS qcType, SUM(plannedCount) AS plannedCount,
     SUM(collectedCount) AS collectedCount, SUM(bottleCount) AS bottleCount,
     SUM(setCount) AS setCount, SUM(observationCount) AS observationCount
   FROM (
     SELECT *, 0 AS bottleCount, 0 AS setCount, 0 AS observationCount FROM (${LINE_COUNTS_SQL})
     UNION ALL
-    SELECT eventId, locationId, 0, 0,
+    SELECT eventId, locationId, 0, 0, NULL,
       (SELECT COUNT(*) FROM samples WHERE sampleSetId = sampleSets.id AND voidReason = ''), 1, 0
     FROM sampleSets WHERE eventId ${IN_JSON_ARRAY}
     UNION ALL
-    SELECT eventId, locationId, 0, 0, 0, 0, COUNT(*)
+    SELECT eventId, locationId, 0, 0, NULL, 0, 0, COUNT(*)
     FROM readings WHERE eventId ${IN_JSON_ARRAY} GROUP BY eventId, locationId
     UNION ALL
-    SELECT eventId, locationId, 0, 0, 0, 0, COUNT(*)
+    SELECT eventId, locationId, 0, 0, NULL, 0, 0, COUNT(*)
     FROM photos WHERE eventId ${IN_JSON_ARRAY} AND NOT data ->> 'isDeleted'
     GROUP BY eventId, locationId
   ) GROUP BY eventId, locationId`;
 
-function pickBottleCounts(counts: Partial<BottleCounts> = {}): BottleCounts {
-  const { plannedCount = 0, collectedCount = 0, bottleCount = 0 } = counts;
-  return { plannedCount, collectedCount, bottleCount };
+function pickTotals(counts: Partial<LocationTotals> = {}): LocationTotals {
+  const { plannedCount = 0, collectedCount = 0, bottleCount = 0, qcType = null } = counts;
+  return { plannedCount, collectedCount, bottleCount, qcType };
 }
 
 /** An event's locations are its planned ones, then those with a visit or a sample set. */
@@ -68,9 +69,9 @@ function assembleProgress(
       const row = rowsByLocationId.get(location.id);
       const hasRecords = row !== undefined && row.setCount + row.observationCount > 0;
       const visit = visitsByLocationId.get(location.id) ?? null;
-      return buildLocationProgress(location, visit, pickBottleCounts(row), hasRecords);
+      return buildLocationProgress(location, visit, pickTotals(row), hasRecords);
     });
-  return buildEventProgress(locations, pickBottleCounts(rowsByLocationId.get(null)));
+  return buildEventProgress(locations, pickTotals(rowsByLocationId.get(null)));
 }
 
 /** Returns the progress of each of `events` by event id, in three queries. */

@@ -1,9 +1,8 @@
 import { findVisit } from '../../database/fieldwork';
+import type { VisitKey } from '../../database/readings';
 import type { LocationVisit } from '../../domain/records';
 import type { CryptoProvider } from '../../services/crypto/CryptoProvider';
 import type { CommandScope } from '../runCommand';
-
-export type VisitKey = Pick<LocationVisit, 'eventId' | 'locationId'>;
 
 /** Returns a version 8 UUID. The server's `derive_visit_id` must return the same one. */
 async function deriveVisitId(crypto: CryptoProvider, key: VisitKey): Promise<string> {

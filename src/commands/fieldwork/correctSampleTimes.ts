@@ -1,16 +1,11 @@
 import { listRecordsByKey } from '../../database/records';
 import { AppError } from '../../domain/AppError';
 import { filterEvents } from '../../domain/custody/events';
+import type { TimeCorrection } from '../../domain/fieldwork/timeCorrection';
 import type { PositionStamp } from '../../domain/position';
 import { createSampleEvent } from '../custody/createEvent';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
-
-export interface TimeCorrection {
-  time: Date;
-  /** Not empty. */
-  reason: string;
-}
 
 /** Sets `collectedAt` and keeps `recordedAt`. Skips the bottles that already have that time. */
 export function correctSampleTimes(

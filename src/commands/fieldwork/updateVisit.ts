@@ -1,16 +1,19 @@
 import { findVisit } from '../../database/fieldwork';
+import type { VisitKey } from '../../database/readings';
 import { getRecord } from '../../database/records';
 import { pickChangedFields } from '../../domain/changedFields';
 import { pickRecordPosition, type RecordPosition } from '../../domain/position';
 import type { LocationVisit } from '../../domain/records';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
-import { buildVisit, type VisitKey } from './buildVisit';
+import { buildVisit } from './buildVisit';
 
-type VisitValues =
-  Pick<LocationVisit, 'observations'> | Pick<LocationVisit, 'outcome' | 'outcomeReason'>;
+type VisitValues = Partial<Pick<LocationVisit, 'observations' | 'outcome' | 'outcomeReason'>>;
 
-/** Sends only `values`, so two phones can edit one visit. Unchanged values write nothing. */
+/**
+ * Creates the visit if needed, which adds an unplanned location to the event. It sends only
+ * `values`, so two phones can edit one visit. Unchanged values write nothing.
+ */
 export function updateVisit(
   workspace: Workspace,
   { eventId, locationId }: VisitKey,

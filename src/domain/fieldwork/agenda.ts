@@ -2,13 +2,6 @@ import type { SamplingEvent } from '../records';
 
 export type AgendaSection = 'today' | 'unfinished' | 'upcoming' | 'past';
 
-export const AGENDA_SECTIONS: readonly AgendaSection[] = [
-  'today',
-  'unfinished',
-  'upcoming',
-  'past',
-];
-
 export function isEventOpen({ status }: Pick<SamplingEvent, 'status'>): boolean {
   return status === 'published' || status === 'in_progress';
 }

@@ -1,4 +1,4 @@
-import type { Location, LocationVisit } from '../records';
+import type { Location, LocationVisit, PlannedSample } from '../records';
 
 export type LocationStatus = 'pending' | 'in_progress' | 'done' | 'not_sampled';
 
@@ -13,12 +13,17 @@ export interface BottleCounts extends PlanCounts {
   bottleCount: number;
 }
 
-export interface WorkCounts extends BottleCounts {
+export interface LocationTotals extends BottleCounts {
+  /** One of the QC types planned there. */
+  qcType: PlannedSample['qcType'] | null;
+}
+
+interface WorkCounts extends BottleCounts {
   /** The planned bottles still to collect. A closed location has none. */
   openCount: number;
 }
 
-export interface LocationProgress extends WorkCounts {
+export interface LocationProgress extends WorkCounts, LocationTotals {
   location: Location;
   visit: LocationVisit | null;
   status: LocationStatus;
@@ -28,7 +33,7 @@ export interface EventProgress extends WorkCounts {
   locations: LocationProgress[];
   resolvedLocationCount: number;
   /** The bottles that have no location. */
-  blanks: WorkCounts;
+  blanks: Omit<LocationProgress, 'location' | 'visit'>;
 }
 
 export function isResolved(status: LocationStatus): boolean {
@@ -49,7 +54,7 @@ export function deriveLocationStatus(
 export function buildLocationProgress(
   location: Location,
   visit: LocationVisit | null,
-  counts: BottleCounts,
+  counts: LocationTotals,
   hasRecords: boolean,
 ): LocationProgress {
   const isStarted = hasRecords || Boolean(visit?.observations);
@@ -60,10 +65,11 @@ export function buildLocationProgress(
 
 export function buildEventProgress(
   locations: LocationProgress[],
-  blankCounts: BottleCounts,
+  blankCounts: LocationTotals,
 ): EventProgress {
   const blanks = {
     ...blankCounts,
+    status: deriveLocationStatus(blankCounts, 'open', blankCounts.bottleCount > 0),
     openCount: blankCounts.plannedCount - blankCounts.collectedCount,
   };
   const sumCounts = (name: keyof WorkCounts): number =>

@@ -10,7 +10,7 @@ export function isBlank({ qcType }: Pick<Material, 'qcType'>): boolean {
 }
 
 /** True for the QC types that are split from a regular sample. */
-export function hasParent(material: Material): boolean {
+export function hasParent(material: Pick<Material, 'qcType'>): boolean {
   return material.qcType !== 'none' && !isBlank(material);
 }
 
