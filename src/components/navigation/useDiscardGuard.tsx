@@ -1,8 +1,7 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../sheets/ConfirmDialog';
+import { DiscardDialog } from '../sheets/DiscardDialog';
 import { useAppNavigation } from './useAppNavigation';
 
 interface DiscardGuard {
@@ -14,7 +13,6 @@ interface DiscardGuard {
 
 /** Asks before the back button, a swipe or Android's back discards unsaved edits. */
 export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -27,12 +25,7 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
       isLeavingAllowed.current = true;
     },
     dialog: blockedAction && (
-      <ConfirmDialog
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        isDestructive
+      <DiscardDialog
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

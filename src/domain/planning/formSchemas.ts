@@ -94,12 +94,13 @@ const bottleShape = {
   requiresCooling: z.boolean(),
 };
 
+const depthShape = { depthTop: lengthSchema, depthBottom: lengthSchema };
+
 const targetShape = {
   locationIds: z
     .array(z.nullable(z.string()))
     .check(z.minLength(1, t('projects.validation.chooseOne'))),
-  depthTop: lengthSchema,
-  depthBottom: lengthSchema,
+  ...depthShape,
 };
 
 const depthOrderCheck = z.refine<Pick<LineValues, 'depthTop' | 'depthBottom'>>(
@@ -124,6 +125,8 @@ const analysisNamesSchema = z
       t('validation.tooLong', { count: MAX_NAME_LENGTH }),
     ),
   );
+
+export const depthSchema = z.object(depthShape).check(depthOrderCheck);
 
 export const analysisSchema = z.object({ name: createTextSchema(), ...bottleShape });
 

@@ -2,7 +2,7 @@ import { groupBy } from '../collections';
 import { isBlank } from '../fieldwork/sampleSets';
 import type { Analysis } from '../records';
 import type { EventPlan, LineValues } from './eventPlan';
-import { listLinesAtLocation } from './planLines';
+import { listLinesAtLocation, pickLineValues } from './planLines';
 
 export const MAX_BOTTLE_COUNT = 20;
 export const MAX_ANALYSIS_COUNT = 30;
@@ -46,19 +46,15 @@ export function buildCatalogLines(analyses: Analysis[], sharesBottles: boolean):
   return [...groups.values()].map(buildCatalogLine);
 }
 
-/** Returns the lines that a QC sample can repeat: the event's for a blank, else its parent's. */
-export function listQcCandidates(
-  plan: EventPlan,
+/** Returns each distinct regular line of `sourceLines` as a line of `qcType`. */
+export function buildQcLines(
+  sourceLines: LineValues[],
   qcType: LineValues['qcType'],
-  parentLocationId: string | null,
 ): LineValues[] {
-  const sourceLines = isBlank({ qcType })
-    ? plan.lines
-    : listLinesAtLocation(plan, parentLocationId);
   const candidates = sourceLines
-    .filter(({ values }) => values.qcType === 'none')
-    .map(({ values }) => ({
-      ...values,
+    .filter((values) => values.qcType === 'none')
+    .map((values) => ({
+      ...pickLineValues(values),
       ...(isBlank({ qcType }) && { depthTop: null, depthBottom: null, instructions: '' }),
       qcType,
       // The spike and its duplicate each need the volume of the regular sample.
@@ -66,6 +62,19 @@ export function listQcCandidates(
     }));
   return [...groupBy(candidates, (values) => JSON.stringify(values)).values()].map(
     ([values]) => values,
+  );
+}
+
+/** Returns the lines that a QC sample can repeat: the event's for a blank, else its parent's. */
+export function listQcCandidates(
+  plan: EventPlan,
+  qcType: LineValues['qcType'],
+  parentLocationId: string | null,
+): LineValues[] {
+  const lines = isBlank({ qcType }) ? plan.lines : listLinesAtLocation(plan, parentLocationId);
+  return buildQcLines(
+    lines.map((line) => line.values),
+    qcType,
   );
 }
 

@@ -1,10 +1,9 @@
 import { groupBy } from '../collections';
 import { isBlank, pickMaterial } from '../fieldwork/sampleSets';
-import type { PlannedSample } from '../records';
 import type { EventPlan, LineValues, PlanLine, StoredEvent } from './eventPlan';
 import { excludeItems } from './selection';
 
-function pickLineValues(sample: PlannedSample): LineValues {
+export function pickLineValues(sample: LineValues): LineValues {
   const {
     analyses,
     bottleType,

@@ -1,3 +1,4 @@
+import Activity from 'lucide-react-native/icons/activity';
 import Calendar from 'lucide-react-native/icons/calendar';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
@@ -10,6 +11,7 @@ import { Chip, ChipRow } from '../../../components/cards/Chip';
 import { Disc } from '../../../components/cards/Disc';
 import { Row } from '../../../components/cards/Row';
 import { InstructionPanel } from '../../../components/feedback/InstructionPanel';
+import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
 import type { EventOverview } from '../../../database/eventsPlanning';
 import { describePlanSize, formatEventDates } from '../../../domain/planning/descriptions';
 import type { PlanLine } from '../../../domain/planning/eventPlan';
@@ -26,6 +28,7 @@ export function EventSummary({
   lines: PlanLine[];
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [isOrderOpen, setIsOrderOpen] = useState(false);
   const { event, assignees, counts } = overview;
   const turnaround =
@@ -41,6 +44,15 @@ export function EventSummary({
       {counts && event.status !== 'draft' && <BottleProgress {...counts} />}
       {event.instructions !== '' && <InstructionPanel text={event.instructions} />}
       <RowGroup>
+        {event.status !== 'draft' && (
+          <Row
+            leading={<Disc icon={Activity} tone="brand" size={40} />}
+            title={t('projects.project.monitor')}
+            onPress={() =>
+              navigation.navigate('Monitor', { projectId: event.projectId, eventId: event.id })
+            }
+          />
+        )}
         <Row
           leading={<Disc icon={Users} tone="brand" size={40} />}
           title={t('projects.eventEditor.assignees')}
