@@ -85,6 +85,101 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /handover/accept:
+    post:
+      operationId: acceptHandover
+      tags:
+      - handover
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HandoverAcceptanceRequest'
+        required: true
+      security:
+      - handoverToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /handover/code:
+    post:
+      operationId: sendHandoverCode
+      description: Emails a one-time code to a recipient of the user's own offer.
+      tags:
+      - handover
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendHandoverCodeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /handover/receive:
+    post:
+      operationId: receiveHandover
+      tags:
+      - handover
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HandoverReceiptRequest'
+        required: true
+      security:
+      - handoverToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /handover/verify:
+    post:
+      operationId: verifyHandoverCode
+      description: Returns a ten-minute token for this offer and for its cooler's
+        receipt.
+      tags:
+      - handover
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyHandoverCodeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HandoverSession'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /health:
     get:
       operationId: checkHealth
@@ -3245,6 +3340,46 @@ components:
           format: uuid
       required:
       - id
+    HandoverAcceptanceRequest:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/TransferEventRequest'
+        pin:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+      required:
+      - event
+      - pin
+    HandoverReceiptRequest:
+      type: object
+      properties:
+        event:
+          $ref: '#/components/schemas/ReceiptEventRequest'
+        pin:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+      required:
+      - event
+      - pin
+    HandoverSession:
+      type: object
+      properties:
+        token:
+          type: string
+        recipient:
+          $ref: '#/components/schemas/User'
+        bottleCodes:
+          type: array
+          items:
+            type: string
+          description: Empty unless the recipient is a lab user.
+      required:
+      - bottleCodes
+      - recipient
+      - token
     InviteRequest:
       type: object
       properties:
@@ -6690,6 +6825,18 @@ components:
           maxLength: 254
       required:
       - email
+    SendHandoverCodeRequest:
+      type: object
+      properties:
+        offerId:
+          type: string
+          format: uuid
+        recipientId:
+          type: string
+          format: uuid
+      required:
+      - offerId
+      - recipientId
     SentInvitation:
       type: object
       properties:
@@ -8317,6 +8464,23 @@ components:
       - deviceName
       - email
       - installationId
+    VerifyHandoverCodeRequest:
+      type: object
+      properties:
+        offerId:
+          type: string
+          format: uuid
+        recipientId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - offerId
+      - recipientId
     VisitEntry:
       type: object
       properties:
@@ -8443,6 +8607,10 @@ components:
       required:
       - events
   securitySchemes:
+    handoverToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
     sessionToken:
       type: http
       scheme: bearer
