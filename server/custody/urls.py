@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from custody.views import CustodyEventView
+
+urlpatterns = [path("custody-events/<uuid:event_id>", CustodyEventView.as_view())]
