@@ -38,8 +38,9 @@ export function createFakeMeterLink(clock: Clock) {
     if (!isSilent) sendFrame(encodeVernierMeasurement(display.ph));
   }
 
-  function openConnection(onDisconnect: () => void): BleConnection {
+  function openConnection(signal: AbortSignal, onDisconnect: () => void): BleConnection {
     const subscriptions = [dropEmitter.subscribe(onDisconnect)];
+    signal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
     const writtenBytes: number[] = [];
     return {
       async readBytes() {
@@ -56,7 +57,6 @@ export function createFakeMeterLink(clock: Clock) {
           subscriptions.push(startInterval(clock, sendDisplayedPh, 1000));
       },
       watchBytes: (_address, listener) => subscriptions.push(packetEmitter.subscribe(listener)),
-      close: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
     };
   }
 
@@ -71,10 +71,10 @@ export function createFakeMeterLink(clock: Clock) {
       sendAdvertisements();
       return startInterval(clock, sendAdvertisements, 1000);
     },
-    async connectDevice(deviceId, onDisconnect) {
+    async connectDevice(deviceId, signal, onDisconnect) {
       if (!isRadioOn || !advertisements.some((item) => item.deviceId === deviceId))
         throw new Error(`Device ${deviceId} is out of range.`);
-      return openConnection(onDisconnect);
+      return openConnection(signal, onDisconnect);
     },
   };
 

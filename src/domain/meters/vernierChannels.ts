@@ -12,7 +12,7 @@ const PARAMETER_PATTERNS = [
   ['ph', /^pH( pH)?$/i],
   ['conductance', /^Conductivity [µμu]S\/cm$/i],
   ['temperature', /^Temperature [°º]?C$/i],
-  ['dissolved_oxygen', /^(DO|.*Oxygen)\b.* mg\/L$/i],
+  ['dissolved_oxygen', /^(DO|.*Oxygen)( Concentration)? mg\/L$/i],
   ['oxygen_saturation', /^(DO|.*Oxygen) Saturation %$/i],
   ['orp', /^ORP mV$/i],
 ] as const;

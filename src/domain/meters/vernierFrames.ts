@@ -81,7 +81,9 @@ export function splitVernierFrames(bytes: Uint8Array): { frames: Uint8Array[]; r
 
 function decodeMeasurement(view: DataView): VernierFrame | null {
   const layout = LAYOUTS_BY_TYPE[view.getUint8(4)];
-  if (!layout || view.byteLength < layout.valuesOffset) return null;
+  // The other types report the start time, the period and dropped samples.
+  if (!layout) return { type: 'measurement', values: [] };
+  if (view.byteLength < layout.valuesOffset) return null;
   const channelNumbers = layout.readChannelNumbers(view);
   const valueCount = view.getUint8(layout.countOffset) * channelNumbers.length;
   if (view.byteLength < layout.valuesOffset + valueCount * VALUE_LENGTH) return null;
@@ -95,7 +97,7 @@ function decodeMeasurement(view: DataView): VernierFrame | null {
   return { type: 'measurement', values };
 }
 
-/** Returns null for a corrupt frame, and for a measurement type that carries no values. */
+/** Returns null for a corrupt frame. */
 export function decodeVernierFrame(bytes: Uint8Array): VernierFrame | null {
   if (bytes.length <= HEADER_LENGTH || bytes[LENGTH_OFFSET] !== bytes.length) return null;
   if (bytes[CHECKSUM_OFFSET] !== computeChecksum(bytes)) return null;

@@ -19,8 +19,6 @@ export interface BleConnection {
   writeBytes(address: CharacteristicAddress, bytes: Uint8Array): Promise<void>;
   /** The subscription ends with the connection. */
   watchBytes(address: CharacteristicAddress, listener: (bytes: Uint8Array) => void): void;
-  /** Does not call `onDisconnect`. */
-  close(): void;
 }
 
 /** The Bluetooth Low Energy operations that the meter drivers need. */
@@ -31,5 +29,10 @@ export interface BleRadio extends PermissionSource {
     onAdvertisement: (advertisement: Advertisement) => void,
     onError: (error: Error) => void,
   ): Unsubscribe;
-  connectDevice(deviceId: string, onDisconnect: () => void): Promise<BleConnection>;
+  /** Aborting `signal` ends the attempt or the connection, without calling `onDisconnect`. */
+  connectDevice(
+    deviceId: string,
+    signal: AbortSignal,
+    onDisconnect: () => void,
+  ): Promise<BleConnection>;
 }

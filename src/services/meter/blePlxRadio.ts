@@ -1,5 +1,11 @@
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
-import { BleErrorCode, BleManager, type Characteristic, State } from 'react-native-ble-plx';
+import {
+  BleErrorCode,
+  BleManager,
+  type Characteristic,
+  State,
+  type Subscription,
+} from 'react-native-ble-plx';
 
 import { AppError } from '../../domain/AppError';
 import type { PermissionSource, PermissionStatus } from '../PermissionSource';
@@ -58,19 +64,18 @@ function createIosPermission(getManager: () => BleManager): PermissionSource {
 async function openConnection(
   manager: BleManager,
   deviceId: string,
+  signal: AbortSignal,
   onDisconnect: () => void,
 ): Promise<BleConnection> {
-  const device = await manager.connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MS });
-  const subscriptions = [device.onDisconnected(() => onDisconnect())];
-  function close(): void {
+  const subscriptions: Subscription[] = [];
+  signal.addEventListener('abort', () => {
     subscriptions.forEach((subscription) => subscription.remove());
     // It rejects when the device has already disconnected.
-    device.cancelConnection().catch(() => undefined);
-  }
-  await device.discoverAllServicesAndCharacteristics().catch((error: unknown) => {
-    close();
-    throw error;
+    manager.cancelDeviceConnection(deviceId).catch(() => undefined);
   });
+  const device = await manager.connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MS });
+  subscriptions.push(device.onDisconnected(() => onDisconnect()));
+  await device.discoverAllServicesAndCharacteristics();
   return {
     readBytes: async ({ serviceUuid, characteristicUuid }) =>
       decodeValue(await device.readCharacteristicForService(serviceUuid, characteristicUuid)),
@@ -92,7 +97,6 @@ async function openConnection(
         ),
       );
     },
-    close,
   };
 }
 
@@ -132,6 +136,6 @@ export function createBlePlxRadio(): BleRadio {
           .stopDeviceScan()
           .catch(() => undefined);
     },
-    connectDevice: (deviceId, onDisconnect) => openConnection(getManager(), deviceId, onDisconnect),
+    connectDevice: (...parameters) => openConnection(getManager(), ...parameters),
   };
 }

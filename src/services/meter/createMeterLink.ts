@@ -48,11 +48,10 @@ export function createMeterLink(radio: BleRadio, clock: Clock): MeterLink {
   }
 
   async function openConnection(meter: Meter, signal: AbortSignal): Promise<void> {
-    const connection = await radio.connectDevice(meter.deviceId, () => {
+    const connection = await radio.connectDevice(meter.deviceId, signal, () => {
       if (!signal.aborted) endConnection({ status: 'lost' });
     });
-    if (signal.aborted) return connection.close();
-    signal.addEventListener('abort', connection.close);
+    if (signal.aborted) return;
     await findDriver(meter.name)!.startMeasuring({
       meter,
       connection,

@@ -38,8 +38,9 @@ export function createVernierClient(
     const frame = decodeVernierFrame(bytes);
     // After a lost notification, the bytes that follow a corrupt frame start in mid-frame.
     if (frame === null) receivedBytes = new Uint8Array();
-    else if (frame.type === 'measurement') onMeasurement(frame.values);
-    else if (frame.counter === counter && frame.commandId === pendingCommand?.commandId)
+    else if (frame.type === 'measurement') {
+      if (frame.values.length > 0) onMeasurement(frame.values);
+    } else if (frame.counter === counter && frame.commandId === pendingCommand?.commandId)
       pendingCommand.resolve(frame.payload);
   }
 

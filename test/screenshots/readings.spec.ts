@@ -1,0 +1,94 @@
+import { syncPhones } from '../support/phone';
+import { planEvent } from '../support/plan';
+import type { PreviewDriver } from '../support/previewDriver';
+import { test } from '../support/previewTest';
+import { addTypedReadings, createWellVisit, logPurgeRows } from '../support/readings';
+
+const WELL_BUTTON = /^(Start|Continue) at MW-1/;
+
+async function captureState(
+  app: PreviewDriver,
+  controls: (string | RegExp)[],
+  expectedText: string | RegExp,
+  name: string,
+) {
+  for (const control of controls) await app.pressControl(control);
+  await app.waitForText(expectedText);
+  await app.saveScreenshot(`readings/${name}`);
+}
+
+test('manual readings', async ({ openApp }) => {
+  const { owner, tech, plan, visitKey } = await createWellVisit();
+  const { event } = await planEvent(owner, [], plan, { event: { date: '2020-10-08' } });
+  const entry = { ...visitKey, eventId: event.id, takenAt: '2020-10-08T15:00:00.000Z' };
+  await addTypedReadings(owner, entry, { depth_to_water: 11.9, ph: 6.94, conductance: 598 });
+  await syncPhones(owner);
+  const app = await openApp(tech);
+  await captureState(app, [WELL_BUTTON, 'Purge log'], 'No rows yet', 'purge-empty');
+  await captureState(app, ['Type values', 'Save row'], 'Type at least one', 'row-blank');
+  for (const name of ['Back', 'Back', 'Add reading']) await app.pressControl(name);
+  await app.fillField('Value', '12.42');
+  await captureState(app, [], 'Water elevation', 'add');
+  await captureState(app, ['Save reading'], 'Saved Depth', 'add-saved');
+  for (const name of ['Parameter', 'pH']) await app.pressControl(name);
+  await app.fillField('Value', '71');
+  await captureState(app, ['Save reading'], 'Is this value right?', 'add-implausible');
+  await app.setOnline(false);
+  await captureState(
+    app,
+    ['Save anyway', 'Parameter', 'Another parameter', 'Save reading'],
+    'Fill this in',
+    'add-custom-errors',
+  );
+  await captureState(
+    app,
+    ['All readings', /pH 71/, /^Void pH/, 'Typing error'],
+    'stays on record',
+    'void',
+  );
+  await captureState(app, ['Void reading'], /^Typed$/, 'reading-voided');
+  await captureState(app, ['Close'], 'Voided', 'list');
+});
+
+test('meters', async ({ openApp }) => {
+  const app = await openApp((await createWellVisit()).tech);
+  const { page } = app;
+  await captureState(app, [WELL_BUTTON, /^Read meter/], 'Strong signal', 'meter-list');
+  await captureState(app, ['Connect to BLE-C600'], /^Stable$/, 'meter-live');
+  await captureState(app, ['Capture'], 'Saved pH', 'meter-saved');
+  await page.evaluate(() => previewServices.meterLink.setHold(true));
+  await captureState(app, [], 'A held value', 'meter-hold');
+  await page.evaluate(() => previewServices.meterLink.dropConnection());
+  await captureState(app, [], 'Last used', 'meter-lost');
+  await page.evaluate(() => previewServices.meterLink.setAdvertisements([]));
+  await captureState(app, ['Connect to BLE-C600'], 'did not answer', 'meter-unreachable');
+  await page.evaluate(() => previewServices.meterLink.setRadioOn(false));
+  await captureState(app, [], 'Turn Bluetooth on', 'meter-radio-off');
+  await page.evaluate(() => previewServices.meterLink.setPermission('denied'));
+  await captureState(app, ['Back', /^Read meter/], 'Bluetooth access is off', 'meter-denied');
+});
+
+test('purge log', async ({ openApp }) => {
+  const { tech, visitKey } = await createWellVisit();
+  await logPurgeRows(tech, visitKey);
+  await syncPhones(tech);
+  const app = await openApp(tech);
+  await captureState(app, [WELL_BUTTON, 'Purge log'], 'Next row in', 'purge');
+  await captureState(app, [/^Read meter/, 'Connect to BLE-C600'], /^Stable$/, 'purge-live');
+  await captureState(app, ['Capture'], 'From the meter', 'row-captured');
+  await captureState(app, ['Back'], 'not saved yet', 'purge-draft');
+  await app.page.evaluate(() => previewServices.location.setFix(null));
+  await captureState(app, ['Continue', 'Save row', 'Show table'], 'Swipe sideways', 'purge-table');
+  await captureState(app, [/^Row at/], 'Void row', 'purge-row');
+  await captureState(app, ['Close', 'Back', /^Readings/], 'Purge row', 'list-purge-rows');
+});
+
+test('purge criteria', async ({ openApp }) => {
+  const app = await openApp((await createWellVisit()).owner);
+  await captureState(
+    app,
+    [/^Riverside/, 'More actions', 'Purge criteria'],
+    'Use defaults',
+    'criteria',
+  );
+});
