@@ -97,7 +97,10 @@ def apply_event_form(work: UnitOfWork, event: SamplingEvent, data: ActionData) -
         values["status"] = EventStatus.PUBLISHED
     work.update_record(event, **values, updated_at=timezone.now())
     if event.end_date and event.end_date < event.date:
-        raise InvalidError(f"endDate {event.end_date} is before date {event.date}.")
+        if "date" in data and "end_date" in data:
+            raise InvalidError(f"endDate {event.end_date} is before date {event.date}.")
+        # Two managers each changed one of the dates.
+        work.update_record(event, end_date=None)
     add_plan_lines(work, event, data.get("added_lines", []))
     edit_plan_lines(work, event, data.get("edited_lines", []))
 
