@@ -80,6 +80,7 @@ class Invitation(Record):
 class EmailCode(models.Model):
     """The latest unused one-time code of an address."""
 
+    # The `key` of `deliver_code`, which is the address itself for a sign-in code.
     email = models.EmailField(primary_key=True)
     code_hash = models.CharField(max_length=64)
     issued_at = models.DateTimeField(default=timezone.now)

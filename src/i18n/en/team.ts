@@ -37,6 +37,8 @@ export const team = {
     'It stops syncing at once. What is already on it is not erased, and unsent work syncs only if {{name}} signs in on it again.',
   revokeTitle: 'Sign out {{name}}?',
   role: 'Role',
+  roleChangeMessage:
+    'Let their phones sync first. Unsent work that the new role may not do is not accepted.',
   roleDetail: {
     owner: 'Manages the team and every project',
     pm: 'Plans, follows and exports every project',

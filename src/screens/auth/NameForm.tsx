@@ -10,6 +10,7 @@ import { Button } from '../../components/buttons/Button';
 import { FormTextField } from '../../components/fields/FormFields';
 import { Header } from '../../components/navigation/Header';
 import { Screen } from '../../components/navigation/Screen';
+import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
 import { createTextSchema } from '../../domain/fieldSchemas';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { StepHeading } from './StepHeading';
@@ -36,8 +37,13 @@ export function NameForm({
 }: NameFormProps): ReactNode {
   const { t } = useTranslation();
   const { icon, autoComplete } = SUBJECTS[subject];
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: initialName } });
+  const { control, handleSubmit, formState } = useForm({
+    resolver,
+    defaultValues: { name: initialName },
+  });
   const submit = useAsyncAction(() => handleSubmit(({ name }) => onSubmit(name))());
+  const { isDirty, isSubmitSuccessful } = formState;
+  const discardGuard = useDiscardGuard(isDirty && !submit.isRunning && !isSubmitSuccessful);
   return (
     <Screen
       header={<Header title={t(`auth.nameForm.${subject}.header`)} />}
@@ -58,6 +64,7 @@ export function NameForm({
         enterKeyHint="done"
         onSubmitEditing={submit.run}
       />
+      {discardGuard.dialog}
     </Screen>
   );
 }

@@ -34,6 +34,7 @@ export function MemberRoleScreen({ navigation, route }: ScreenProps<'MemberRole'
     >
       {isCurrentUser && <Notice tone="warning" message={t('team.ownRoleMessage')} />}
       {roleFields.fields}
+      <Notice message={t('team.roleChangeMessage')} />
     </Screen>
   );
 }

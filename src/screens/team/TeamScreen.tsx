@@ -1,6 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/buttons/Button';
@@ -11,6 +11,7 @@ import { ListScreen } from '../../components/navigation/ListScreen';
 import type { ScreenProps } from '../../components/navigation/types';
 import { listLabs } from '../../database/organization';
 import type { Schemas } from '../../domain/records';
+import { useWorkspace } from '../../store/hooks';
 import { useDatabaseQuery } from '../../store/useQuery';
 import { describeRole } from './descriptions';
 import { InvitationCard } from './InvitationCard';
@@ -19,10 +20,12 @@ import { useTeam } from './useTeam';
 
 export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactNode {
   const { t } = useTranslation();
+  const { sync } = useWorkspace();
   const query = useTeam();
-  const team = query.data;
+  const { data: team, refetch } = query;
   const labs = useDatabaseQuery(listLabs).data;
   const [tab, setTab] = useState<keyof Schemas['Team']>('members');
+  useEffect(() => sync.watchServerChanges(() => void refetch()), [refetch, sync]);
 
   function openInvite(): void {
     navigation.navigate('Invite');
