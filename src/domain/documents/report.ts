@@ -49,10 +49,12 @@ export function renderFields(fields: readonly (ReportField | false)[]): Html {
   return html`<dl>${boxes}</dl>`;
 }
 
+/** `title` and `headings` repeat on each page of the table. */
 export function renderTable(
   headings: readonly HtmlValue[],
   rows: readonly (readonly HtmlValue[])[],
   className = '',
+  title?: Html,
 ): Html {
   const renderRow = (cells: readonly HtmlValue[]): Html =>
     html`<tr>
@@ -60,6 +62,12 @@ export function renderTable(
     </tr>`;
   return html`<table class="${className}">
     <thead>
+      ${
+        title &&
+        html`<tr class="title">
+          <th colspan="${headings.length}">${title}</th>
+        </tr>`
+      }
       <tr>
         ${headings.map((heading) => html`<th>${heading}</th>`)}
       </tr>
