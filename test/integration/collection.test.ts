@@ -3,15 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { cancelEvent } from '../../src/commands/events/cancelEvent';
 import { listRecords } from '../../src/database/records';
 import type { TableName } from '../../src/domain/records';
-import { collectLocation } from '../support/collection';
-import { createOrganization } from '../support/organization';
+import { collectLocation, startFieldDay } from '../support/collection';
 import { type Phone, syncPhones } from '../support/phone';
-import { createPlan, METALS_LINE, VOC_LINE } from '../support/plan';
+import { METALS_LINE, VOC_LINE } from '../support/plan';
 
-async function startEvent(options: Parameters<typeof createPlan>[2] = {}) {
-  const { owner, addMember } = await createOrganization();
-  const tech = await addMember('tech');
-  const plan = await createPlan(owner, [tech], options);
+async function startEvent(options: Parameters<typeof startFieldDay>[0] = {}) {
+  const { owner, tech, ...plan } = await startFieldDay(options);
   const collect = (overrides = {}, locationId: string | null = plan.location.id) =>
     collectLocation(tech, plan.event.id, locationId, overrides);
   const getLine = (index: number, count: number) => {
@@ -28,7 +25,7 @@ test('five bottles are one outbox item with consecutive codes', async () => {
   const { tech, collect } = await startEvent();
   const samples = await collect();
   expect(samples.map((sample) => sample.code)).toEqual(
-    [1, 2, 3, 4, 5].map((number) => `P1-MW1-000${number}`),
+    [1, 2, 3, 4, 5].map((number) => `P1-MW1-005${number}`),
   );
   expect(
     await tech.database.queryRows("SELECT id FROM outbox WHERE state = 'pending'"),
@@ -63,12 +60,12 @@ test('a duplicate is blind, and is numbered from the far end of the block', asyn
   });
   const samples = await collect();
   expect(samples.slice(3).map((sample) => sample.code)).toEqual([
-    'P1-DUP-0048',
-    'P1-DUP-0049',
-    'P1-DUP-0050',
+    'P1-DUP-0098',
+    'P1-DUP-0099',
+    'P1-DUP-0100',
   ]);
   expect(await listRows(tech, 'sampleSets')).toMatchObject([
-    { name: `DUP-${date}-0048`, parentSetId: samples[0]!.sampleSetId },
+    { name: `DUP-${date}-0098`, parentSetId: samples[0]!.sampleSetId },
     { name: `MW-1-${date}`, parentSetId: null },
   ]);
 });
@@ -92,8 +89,8 @@ test('each blank added in the field is a set of its own', async () => {
   await collect({ lines }, null);
   await syncPhones(tech);
   expect(await listRows(tech, 'sampleSets')).toMatchObject([
-    { name: `TB-${date}-0001`, locationId: null },
-    { name: `TB-${date}-0004`, locationId: null },
+    { name: `TB-${date}-0051`, locationId: null },
+    { name: `TB-${date}-0054`, locationId: null },
   ]);
 });
 
@@ -103,9 +100,9 @@ test('a phone that runs out of numbers keeps collecting, and gets a new block at
   await syncPhones(tech);
   const codes = [...samples.slice(-3), ...(await collect())].map((sample) => sample.code);
   expect(codes.slice(0, 4)).toEqual([
-    'P1-MW1-0050',
-    'P1-MW1-0050-1',
-    'P1-MW1-0050-2',
+    'P1-MW1-0100',
+    'P1-MW1-0100-1',
+    'P1-MW1-0100-2',
     'P1-MW1-0101',
   ]);
 });

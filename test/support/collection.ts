@@ -5,8 +5,22 @@ import {
 import { findLocationWork } from '../../src/database/fieldwork';
 import { listRemainingLines } from '../../src/domain/fieldwork/collection';
 import { getCoordinates } from '../../src/domain/position';
+import type { Location } from '../../src/domain/records';
 import { DEFAULT_FIX } from '../fakes/location';
+import { createOrganization } from './organization';
 import { buildPositionStamp, type Phone } from './phone';
+import { createPlan } from './plan';
+
+/** Creates an organization whose technician holds a published event for today. */
+export async function startFieldDay(options: Parameters<typeof createPlan>[2] = {}) {
+  const { owner, addMember } = await createOrganization();
+  const tech = await addMember('tech');
+  return { owner, tech, ...(await createPlan(owner, [tech], options)) };
+}
+
+export function buildLocationFix(location: Location | null) {
+  return { ...DEFAULT_FIX, ...(location && getCoordinates(location)) };
+}
 
 /**
  * Collects every remaining planned bottle while standing at the location. A null `locationId`
@@ -19,12 +33,11 @@ export async function collectLocation(
   overrides: Partial<CollectionRequest> = {},
 ) {
   const work = (await findLocationWork(phone.database, eventId, locationId))!;
-  const fix = { ...DEFAULT_FIX, ...(work.location && getCoordinates(work.location)) };
   return collectSamples(phone, {
     eventId,
     locationId,
     lines: listRemainingLines(work.plannedSamples, work.samples),
-    position: buildPositionStamp(phone, fix),
+    position: buildPositionStamp(phone, buildLocationFix(work.location)),
     ...overrides,
   });
 }
