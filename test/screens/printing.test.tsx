@@ -1,18 +1,17 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 
 import { listRecords } from '../../src/database/records';
-import { collectLocation } from '../support/collection';
-import { createOrganization } from '../support/organization';
-import { createPlan, VOC_LINE } from '../support/plan';
+import { collectLocation, startFieldDay } from '../support/collection';
+import { createCustodyTeam, createSealedCooler } from '../support/custody';
+import { syncPhones } from '../support/phone';
+import { VOC_LINE } from '../support/plan';
 import { addPrinterOnScreen, saveTestPrinter } from '../support/printer';
 import { renderApps } from '../support/renderApps';
 
-const CODES = ['P1-MW1-0001', 'P1-MW1-0002', 'P1-MW1-0003'] as const;
+const CODES = ['P1-MW1-0051', 'P1-MW1-0052', 'P1-MW1-0053'] as const;
 
 async function openPrintStep(printerMode: 'ready' | 'silent' | null = 'ready') {
-  const { owner, addMember } = await createOrganization();
-  const tech = await addMember('tech');
-  const { event, location } = await createPlan(owner, [tech], { lines: [VOC_LINE] });
+  const { tech, event, location } = await startFieldDay({ lines: [VOC_LINE] });
   await collectLocation(tech, event.id, location.id);
   if (printerMode) {
     tech.services.labelPrinter.setMode(printerMode);
@@ -80,7 +79,7 @@ test('closing the handwriting sheet early keeps the codes already written', asyn
 });
 
 test('a printer added from Home prints a test label and shows as ready', async () => {
-  const tech = await (await createOrganization()).addMember('tech');
+  const { tech } = await startFieldDay();
   const [app] = await renderApps(tech);
   await app.pressControl(/^Add a printer/);
   await addPrinterOnScreen(app);
@@ -89,4 +88,19 @@ test('a printer added from Home prints a test label and shows as ready', async (
   expect(tech.services.labelPrinter.writes[0]).toMatchObject({ host: '192.168.1.50', port: 9100 });
   await app.pressControl('Back');
   expect(await app.findByText('Printer ready')).toBeVisible();
+});
+
+test("a printed seal holds the seal's QR text, and its print reaches the manager", async () => {
+  const { owner, tech, samples } = await createCustodyTeam();
+  const { coolerId, sealCode, qrText } = await createSealedCooler(tech, samples);
+  await saveTestPrinter(tech);
+  const [app] = await renderApps(tech);
+  for (const name of ['Coolers', /^Cooler 1/, 'Print', 'Print seal']) await app.pressControl(name);
+  await waitFor(async () => {
+    await syncPhones(owner);
+    expect(await listRecords(owner.database, 'labelPrints')).toMatchObject([
+      { coolerId, code: sealCode },
+    ]);
+  });
+  expect(tech.services.labelPrinter.listQrTexts()).toEqual([qrText]);
 });

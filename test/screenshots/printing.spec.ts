@@ -1,7 +1,7 @@
-import { collectLocation } from '../support/collection';
-import { createOrganization } from '../support/organization';
+import { collectLocation, startFieldDay } from '../support/collection';
+import { createCustodyTeam, createSealedCooler } from '../support/custody';
 import { type Phone, syncPhones } from '../support/phone';
-import { createPlan, VOC_LINE } from '../support/plan';
+import { VOC_LINE } from '../support/plan';
 import type { PreviewDriver } from '../support/previewDriver';
 import { test } from '../support/previewTest';
 import { addPrinterOnScreen, PRINTER_VALUES } from '../support/printer';
@@ -10,14 +10,9 @@ const LONG_NAME = 'Former Northern Michigan Consolidated Manufactured Gas Plant'
 
 async function openEvent(
   openApp: (phone: Phone) => Promise<PreviewDriver>,
-  planOptions: Parameters<typeof createPlan>[2],
+  planOptions: Parameters<typeof startFieldDay>[0],
 ) {
-  const { owner, addMember } = await createOrganization();
-  const tech = await addMember('tech');
-  const { event, location } = await createPlan(owner, [tech], {
-    lines: [VOC_LINE],
-    ...planOptions,
-  });
+  const { tech, event, location } = await startFieldDay({ lines: [VOC_LINE], ...planOptions });
   await collectLocation(tech, event.id, location.id);
   await syncPhones(tech);
   const app = await openApp(tech);
@@ -66,12 +61,12 @@ test('many wells, many bottles and long names', async ({ openApp }) => {
   for (const name of ['Zoom in', 'Zoom in']) await app.pressControl(name);
   await app.saveScreenshot('printing/map-zoomed');
   for (const name of ['Done (1)', /^MW-1,/, 'Print', 'Next label']) await app.pressControl(name);
-  await app.waitForText('P1-MW1-0002');
+  await app.waitForText('P1-MW1-0052');
   await app.saveScreenshot('printing/labels-long');
 });
 
 test('printers', async ({ openApp }) => {
-  const app = await openApp(await (await createOrganization()).addMember('tech'));
+  const app = await openApp((await startFieldDay()).tech);
   await app.pressControl(/^Add a printer/);
   await app.waitForText('No printer yet');
   await app.saveScreenshot('printing/printers-empty');
@@ -94,4 +89,17 @@ test('printers', async ({ openApp }) => {
   await app.pressControl('Back');
   await app.waitForText('Printer not ready');
   await app.saveScreenshot('printing/printer-bar-unreachable');
+});
+
+test('seal', async ({ openApp }) => {
+  const { tech, samples } = await createCustodyTeam();
+  await createSealedCooler(tech, samples);
+  await syncPhones(tech);
+  const app = await openApp(tech);
+  for (const name of ['Coolers', /^Cooler 1/, 'Print']) await app.pressControl(name);
+  await addPrinterOnScreen(app);
+  await app.waitForText('Ready ·');
+  await app.saveScreenshot('printing/seal');
+  await app.pressControl('Write on the cooler');
+  await app.saveScreenshot('printing/seal-handwriting');
 });

@@ -2,10 +2,9 @@ import { excludeStaleLabels } from '../../database/labels';
 import type { PrintableLabel } from '../../domain/labels/content';
 import type { PrinterFault } from '../../domain/labels/hostStatus';
 import type { SavedPrinter } from '../../domain/labels/printers';
-import { buildLabelZpl } from '../../domain/labels/zpl';
-import { printJobs } from '../../services/printer/printJobs';
 import type { Workspace } from '../Workspace';
 import { logPrints } from './logPrints';
+import { sendLabels } from './sendLabels';
 
 interface PrintFailure {
   fault: PrinterFault;
@@ -25,12 +24,7 @@ export async function printLabels(
   requestedLabels: readonly PrintableLabel[],
 ): Promise<PrintResult> {
   const labels = await excludeStaleLabels(workspace.database, requestedLabels);
-  const jobs = labels.map((label) => buildLabelZpl(label, printer));
-  const { printedCount, unconfirmedCount, fault } = await printJobs(
-    workspace.services,
-    printer,
-    jobs,
-  );
+  const { printedCount, unconfirmedCount, fault } = await sendLabels(workspace, printer, labels);
   await logPrints(workspace, labels.slice(0, printedCount), 'printer', printer.name);
   return {
     unconfirmedLabels: labels.slice(0, unconfirmedCount),

@@ -26,7 +26,7 @@ export function MapLegend({ camera, lengthUnit }: MapLegendProps): ReactNode {
       className="absolute inset-x-3 bottom-1.5 flex-row items-end justify-between gap-2"
       style={{ pointerEvents: 'none' }}
     >
-      <View accessible role="img" aria-label={t('map.scale', { distance })}>
+      <View accessible role="img" aria-label={t('map.scale', { distance })} className="bg-white/70">
         <AppText variant="caption" allowFontScaling={false} className="-mb-1 pl-1.5">
           {distance}
         </AppText>
@@ -39,7 +39,7 @@ export function MapLegend({ camera, lengthUnit }: MapLegendProps): ReactNode {
         variant="caption"
         color="muted"
         allowFontScaling={false}
-        className="shrink"
+        className="shrink rounded bg-white/80 px-1"
         style={{ fontSize: 9, lineHeight: 12 }}
       >
         {t('map.attribution')}

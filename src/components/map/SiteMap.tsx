@@ -64,9 +64,9 @@ export function SiteMap({
     [layout],
   );
 
-  const markers: MapViewProps['markers'] = layout.markers.map(({ pin, hasName }) => {
+  const markers: MapViewProps['markers'] = layout.markers.map(({ pin, namePlacement }) => {
     const onPress = onPinPress && (() => onPinPress(pin.id));
-    const element = <PinMarker pin={pin} hasName={hasName} onActivate={onPress} />;
+    const element = <PinMarker pin={pin} namePlacement={namePlacement} onActivate={onPress} />;
     return { id: pin.id, position: pin, element, onPress };
   });
   if (ownPosition)

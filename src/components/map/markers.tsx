@@ -12,6 +12,7 @@ import {
   getNameWidth,
   type MapPin,
   NAME_HEIGHT,
+  type NamePlacement,
   PIN_SIZE,
   type PinStatus,
 } from '../../domain/map/pinLayout';
@@ -32,6 +33,11 @@ const PIN_STYLES: Record<PinStatus | 'plain', PinStyle> = {
   done: { fill: 'success', border: 'white', dot: 'success', icon: Check },
   not_sampled: { fill: 'warning', border: 'white', dot: 'warning', icon: Ban },
 };
+/** The padding opposite the name keeps the pin in the center of the view. */
+const NAME_STYLES = {
+  below: { paddingTop: NAME_HEIGHT },
+  above: { paddingBottom: NAME_HEIGHT, flexDirection: 'column-reverse' },
+} as const;
 const PICKED_ICON_SIZE = 40;
 
 export function getDotColor({ status }: MapPin): string {
@@ -40,18 +46,19 @@ export function getDotColor({ status }: MapPin): string {
 
 interface PinMarkerProps {
   pin: MapPin;
-  hasName: boolean;
+  namePlacement: NamePlacement;
   /** The map reports touches; this handles a screen reader's activation. */
   onActivate?(): void;
 }
 
 export function PinMarker({
   pin: { name, status },
-  hasName,
+  namePlacement,
   onActivate,
 }: PinMarkerProps): ReactNode {
   const { t } = useTranslation();
   const { fill, border, icon: Icon } = PIN_STYLES[status ?? 'plain'];
+  const hasName = namePlacement !== 'hidden';
   return (
     <View
       accessible
@@ -64,7 +71,7 @@ export function PinMarker({
       accessibilityActions={onActivate && [{ name: 'activate' }]}
       onAccessibilityAction={onActivate}
       className="items-center"
-      style={hasName ? { width: getNameWidth(name), paddingTop: NAME_HEIGHT } : undefined}
+      style={hasName ? { width: getNameWidth(name), ...NAME_STYLES[namePlacement] } : undefined}
     >
       <View
         className="items-center justify-center rounded-full border-2 shadow"

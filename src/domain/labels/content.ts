@@ -88,7 +88,7 @@ export function buildSealLabel(values: SealLabelValues): LabelContent {
   };
 }
 
-export function buildTestLabel({ name, labelSize, dpi }: PrinterValues): LabelContent {
+export function buildTestLabel({ name, labelSize }: PrinterValues): LabelContent {
   return {
     kind: 'bottle',
     code: TEST_CODE,
@@ -96,7 +96,7 @@ export function buildTestLabel({ name, labelSize, dpi }: PrinterValues): LabelCo
     rows: [
       [t('printing.label.testTitle')],
       [name],
-      [t(`printing.labelSize.${labelSize}`), t('printing.resolution', { dpi })],
+      [t(`printing.labelSize.${labelSize}`)],
       [t('printing.label.testHint')],
     ],
   };

@@ -1,4 +1,4 @@
-import { type LabelFormat } from './printers';
+import type { LabelFormat } from './printers';
 
 export const STATUS_FRAME_COUNT = 3;
 

@@ -13,9 +13,11 @@ export interface MapPin {
 
 export type LocatedPin = MapPin & Coordinates;
 
+export type NamePlacement = 'below' | 'above' | 'hidden';
+
 interface PinLayout {
-  /** Full pins. None overlaps another. */
-  markers: { pin: LocatedPin; hasName: boolean }[];
+  /** The pins that have room to be drawn at full size. */
+  markers: { pin: LocatedPin; namePlacement: NamePlacement }[];
   /** The other pins in and around the view, at most one for each grid cell. */
   dots: LocatedPin[];
 }
@@ -27,7 +29,9 @@ export const PIN_SIZE = 26;
 export const NAME_HEIGHT = 16;
 
 const MAX_MARKER_COUNT = 30;
-const CROWDED_MARKER_GAP = 24;
+const CROWDED_MARKER_GAP = 40;
+/** Pins are round and names have padding, so their boxes may overlap by this much. */
+const OVERLAP_TOLERANCE = 5;
 const DOT_CELL_SIZE = 8;
 const DOT_MARGIN = 150;
 const TOUCH_RADIUS = 24;
@@ -48,6 +52,30 @@ function hasOverlap(box: Box, others: Box[], gap: number): boolean {
   );
 }
 
+/** Puts each name under its pin, or above it, where it overlaps no pin and no other name. */
+function placeNames(pinBoxes: (Box & { pin: LocatedPin })[]): PinLayout['markers'] {
+  const occupiedBoxes: Box[] = [...pinBoxes];
+  return pinBoxes.map(({ pin, x, y }) => {
+    const width = getNameWidth(pin.name);
+    const offset = (PIN_SIZE + NAME_HEIGHT) / 2;
+    const nameBoxes = {
+      below: { x, y: y + offset, width, height: NAME_HEIGHT },
+      above: { x, y: y - offset, width, height: NAME_HEIGHT },
+    };
+    const placement = (['below', 'above'] as const).find(
+      (key) => !hasOverlap(nameBoxes[key], occupiedBoxes, -OVERLAP_TOLERANCE),
+    );
+    // A named marker takes every touch in its bounds, so they must not cover another pin's center.
+    const bounds = { x, y, width, height: PIN_SIZE + 2 * NAME_HEIGHT };
+    const otherPins = pinBoxes.filter((box) => box.pin !== pin);
+    if (!placement || hasOverlap(bounds, otherPins, -PIN_SIZE / 2)) {
+      return { pin, namePlacement: 'hidden' };
+    }
+    occupiedBoxes.push(nameBoxes[placement]);
+    return { pin, namePlacement: placement };
+  });
+}
+
 /** Selects what to draw. The size of the result depends on `viewport`, not on the pin count. */
 export function layOutPins(pins: readonly LocatedPin[], viewport: Viewport): PinLayout {
   const projectCoordinates = createProjection(viewport);
@@ -59,27 +87,19 @@ export function layOutPins(pins: readonly LocatedPin[], viewport: Viewport): Pin
     .filter(({ point }) => containsPoint(viewport, point, DOT_MARGIN));
   const visibleCount = candidates.filter(({ point }) => containsPoint(viewport, point)).length;
   // In a crowded view, a few separated markers leave the dots visible.
-  const gap = visibleCount > MAX_MARKER_COUNT ? CROWDED_MARKER_GAP : -2;
-  const markers: PinLayout['markers'] = [];
-  const occupiedBoxes: Box[] = [];
+  const gap = visibleCount > MAX_MARKER_COUNT ? CROWDED_MARKER_GAP : -OVERLAP_TOLERANCE;
+  const pinBoxes: (Box & { pin: LocatedPin })[] = [];
   const dotsByCell = new Map<string, LocatedPin>();
 
   for (const { pin, point } of candidates) {
     const cell = `${Math.round(point.x / DOT_CELL_SIZE)},${Math.round(point.y / DOT_CELL_SIZE)}`;
     if (dotsByCell.has(cell)) continue;
-    const pinBox = { ...point, width: PIN_SIZE, height: PIN_SIZE };
-    const isEligible = markers.length < MAX_MARKER_COUNT && containsPoint(viewport, point);
-    if (!isEligible || hasOverlap(pinBox, occupiedBoxes, gap)) {
-      dotsByCell.set(cell, pin);
-      continue;
-    }
-    const nameY = point.y + (PIN_SIZE + NAME_HEIGHT) / 2;
-    const nameBox = { x: point.x, y: nameY, width: getNameWidth(pin.name), height: NAME_HEIGHT };
-    const hasName = !hasOverlap(nameBox, occupiedBoxes, -3);
-    occupiedBoxes.push(pinBox, ...(hasName ? [nameBox] : []));
-    markers.push({ pin, hasName });
+    const pinBox = { ...point, pin, width: PIN_SIZE, height: PIN_SIZE };
+    const isEligible = pinBoxes.length < MAX_MARKER_COUNT && containsPoint(viewport, point);
+    if (isEligible && !hasOverlap(pinBox, pinBoxes, gap)) pinBoxes.push(pinBox);
+    else dotsByCell.set(cell, pin);
   }
-  return { markers, dots: [...dotsByCell.values()] };
+  return { markers: placeNames(pinBoxes), dots: [...dotsByCell.values()] };
 }
 
 /** Returns the pins under a finger at `position`. */

@@ -22,7 +22,7 @@ const POLL_INTERVAL_MS = 200;
 const PEEL_TIMEOUT_MS = 60_000;
 const CANCEL_ALL_COMMAND = '~JA';
 
-interface PrintOutcome {
+export interface PrintOutcome {
   /** The number of jobs, from the first, that the printer reported as printed. */
   printedCount: number;
   /** The number of jobs written to a printer that reports no status. */
