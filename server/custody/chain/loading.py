@@ -42,6 +42,8 @@ class CoolerRecord:
     bottles: list[Bottle]
     # How many bottles of the current and the earlier seals have arrived.
     sealed_sample_count: int
+    # The events that belong to these chains by a link, but name another subject.
+    detached_event_ids: list[UUID]
 
 
 def group_by(items: Iterable[ItemT], get_key: Callable[[ItemT], KeyT]) -> dict[KeyT, list[ItemT]]:
@@ -74,17 +76,38 @@ def find_packed_cooler_id(bottle: Bottle) -> str | None:
     return events[-1].details["coolerId"] if is_packed else None
 
 
+def map_detached_predecessors(chains: dict[UUID, Chain]) -> dict[UUID, list[UUID]]:
+    """Maps each subject to the events that its chain cites but that have another subject."""
+    cited_ids = {event.prev_event_id for chain in chains.values() for event in chain.events}
+    subject_ids = dict(
+        CustodyEvent.objects.filter(id__in=cited_ids).values_list("id", "subject_id")
+    )
+    return {
+        key: [
+            event.prev_event_id
+            for event in chain.events
+            if event.prev_event_id and subject_ids.get(event.prev_event_id, key) != key
+        ]
+        for key, chain in chains.items()
+    }
+
+
 def load_cooler_records(org_id: UUID, cooler_ids: Iterable[UUID]) -> list[CoolerRecord]:
     coolers = list(Cooler.objects.filter(org_id=org_id, id__in=cooler_ids).order_by("id"))
     chains = load_chains([cooler.id for cooler in coolers])
     offers = group_by(TransferOffer.objects.filter(cooler__in=coolers), lambda row: row.cooler_id)
-    packed_events = CustodyEvent.objects.filter(
+    packings = CustodyEvent.objects.filter(
         type=CustodyEventType.PACKED, details__coolerId__in=[str(cooler.id) for cooler in coolers]
-    )
+    ).values_list("id", "subject_id", "details__coolerId")
     codes = {code for cooler in coolers for code in cooler.code_only_bottles}
     codes = codes.union(*(list_sealed_codes(chain.events) for chain in chains.values()))
-    packed_ids = set(packed_events.values_list("subject_id", flat=True))
+    packed_ids = {sample_id for _, sample_id, _ in packings}
     candidates = load_bottles(Q(id__in=packed_ids) | Q(org_id=org_id, code__in=codes))
+    detached_ids = map_detached_predecessors(chains)
+    unknown_ids = packed_ids - {bottle.sample.id for bottle in candidates if bottle.sample}
+    for event_id, sample_id, cooler_id in packings:
+        if sample_id in unknown_ids:
+            detached_ids[UUID(cooler_id)].append(event_id)
     packed_bottles = group_by(candidates, find_packed_cooler_id)
     # A seal never discloses a bottle of another project.
     bottle_by_key = {(row.sample.project_id, row.code): row for row in candidates if row.sample}
@@ -108,6 +131,8 @@ def load_cooler_records(org_id: UUID, cooler_ids: Iterable[UUID]) -> list[Cooler
         sealed_bottles = list_bottles(cooler, list_sealed_codes(chain.events))
         sample_count = sum(bottle.sample is not None for bottle in sealed_bottles)
         bottles = list_contents(cooler, state)
-        return CoolerRecord(cooler, chain, state, offers[cooler.id], bottles, sample_count)
+        return CoolerRecord(
+            cooler, chain, state, offers[cooler.id], bottles, sample_count, detached_ids[cooler.id]
+        )
 
     return [build_record(cooler) for cooler in coolers]

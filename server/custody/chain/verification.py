@@ -7,7 +7,7 @@ from uuid import UUID
 from custody.chain.hashing import is_linked_to, is_valid_first_event
 from custody.chain.loading import Bottle, Chain, CoolerRecord
 from custody.chain.samples import derive_amended_fields, matches_collected_event
-from custody.models import CustodyEvent, CustodyEventType, VerificationResult
+from custody.models import CustodyEventType, VerificationResult
 
 
 @dataclass(frozen=True)
@@ -48,9 +48,10 @@ def check_chain(chain: Chain) -> Iterator[Finding]:
             yield Finding(event.id, f"prevEventId {event.prev_event_id} has left the chain")
 
 
-def check_bottle(bottle: Bottle, seal: CustodyEvent | None = None) -> Iterator[Finding]:
+def check_bottle(
+    bottle: Bottle, seal_id: UUID | None = None, sealed_hash: str | None = None
+) -> Iterator[Finding]:
     sample, events = bottle.sample, bottle.chain.events
-    seal_id = seal.id if seal else None
     if sample is None:
         yield Finding(seal_id, f"{bottle.code} has not arrived", VerificationResult.INCOMPLETE)
         return
@@ -58,6 +59,8 @@ def check_bottle(bottle: Bottle, seal: CustodyEvent | None = None) -> Iterator[F
     if not events or events[0].type != CustodyEventType.COLLECTED:
         yield Finding(seal_id, f"{bottle.code} has no collected event")
         return
+    if sealed_hash not in (None, events[0].hash):
+        yield Finding(seal_id, f"{bottle.code} is not the bottle that was sealed")
     if not matches_collected_event(sample, sample.sample_set, events[0]):
         yield Finding(events[0].id, f"{bottle.code} differs from its collected event")
     for name, (value, event) in derive_amended_fields(events).items():
@@ -65,22 +68,18 @@ def check_bottle(bottle: Bottle, seal: CustodyEvent | None = None) -> Iterator[F
             yield Finding(event.id, f"{name} of {bottle.code} differs from the attested value")
 
 
-def check_contents(record: CoolerRecord, seal: CustodyEvent) -> Iterator[Finding]:
-    sealed_hashes = {entry["code"]: entry["collectedHash"] for entry in seal.details["samples"]}
-    for bottle in record.bottles:
-        if bottle.sample and sealed_hashes[bottle.code] not in (None, bottle.chain.events[0].hash):
-            yield Finding(seal.id, f"{bottle.code} is not the bottle that was sealed")
-    sample_ids = {bottle.sample.id for bottle in record.bottles if bottle.sample}
-    if set(record.cooler.sample_ids) != sample_ids:
-        yield Finding(seal.id, "sample_ids differs from the sealed contents")
-
-
 def check_cooler(record: CoolerRecord) -> Iterator[Finding]:
+    for event_id in record.detached_event_ids:
+        yield Finding(event_id, "subjectId is not the subject of the event's chain")
     yield from check_chain(record.chain)
+    seal = record.state.seal
+    seal_id, entries = (seal.id, seal.details["samples"]) if seal else (None, [])
+    sealed_hashes = {entry["code"]: entry["collectedHash"] for entry in entries}
     for bottle in record.bottles:
-        yield from check_bottle(bottle, record.state.seal)
-    if record.state.seal:
-        yield from check_contents(record, record.state.seal)
+        yield from check_bottle(bottle, seal_id, sealed_hashes.get(bottle.code))
+    sample_ids = {bottle.sample.id for bottle in record.bottles if bottle.sample}
+    if seal and set(record.cooler.sample_ids) != sample_ids:
+        yield Finding(seal_id, "sample_ids differs from the sealed contents")
     if record.cooler.status != record.state.status:
         yield Finding(None, f"no event attests the status {record.cooler.status}")
 

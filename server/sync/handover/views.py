@@ -45,7 +45,7 @@ def read_confirmed_event(request: Request, serializer_class: type[ApiSerializer]
     """Returns the request's event in JSON form, after checking the recipient's PIN."""
     data = validate_input(serializer_class, request.data)
     verify_pin(get_request_user(request).id, data["pin"])
-    return dict(serializer_class(data).data["event"])
+    return dict(request.data["event"])
 
 
 class HandoverAcceptanceView(APIView):
