@@ -19,6 +19,6 @@ CORS_EXPOSE_HEADERS = ["Retry-After", "Content-Disposition"]
 if env("REDIS_URL", default=""):
     from config.settings.redis import *
 else:
-    CELERY_BROKER_URL = "memory://"
+    CELERY_BROKER_URL = "memory://localhost/"
     CELERY_TASK_ALWAYS_EAGER = True
     CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
