@@ -59,11 +59,11 @@ function createPreviewDriver(page: Page) {
 export type PreviewDriver = ReturnType<typeof createPreviewDriver>;
 
 /** Opens the app as a separate device: signed in as the user of `phone`, or signed out. */
-export async function openPreview(browser: Browser, phone?: Phone) {
+export async function openPreview(browser: Browser, phone?: Phone, timezoneId = 'America/Detroit') {
   const [width = 0, height = 0] = VIEWPORT_NAME.split('x').map(Number);
   const context = await browser.newContext({
     viewport: { width, height },
-    timezoneId: 'America/Detroit',
+    timezoneId,
   });
   const { apiUrl, inboxUrl } = getSharedServer();
   const items = {
