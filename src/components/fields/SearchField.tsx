@@ -14,11 +14,12 @@ const DEBOUNCE_MS = 200;
 
 interface SearchFieldProps {
   label: string;
+  autoFocus?: boolean;
   /** Called once typing pauses. It must be a stable function, such as a state setter. */
   onSearch(text: string): void;
 }
 
-export function SearchField({ label, onSearch }: SearchFieldProps): ReactNode {
+export function SearchField({ label, autoFocus, onSearch }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const scheduleSearch = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
@@ -37,6 +38,7 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactNode {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
