@@ -12,8 +12,6 @@ function findChromium(): string {
 
 export default defineConfig({
   globalSetup: './test/setup/startPreview.ts',
-  // Playwright loads tests with `require`, and canonicalize exports only an `import` entry.
-  tsconfig: './tsconfig.playwright.json',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
