@@ -48,7 +48,7 @@ export const auth = {
   resend: 'Send a new code',
   resendCountdown: 'You can ask for a new code in {{seconds}} s',
   resetPin: 'Reset PIN',
-  resetPinHint: 'Next, we email you a code to confirm that it is you.',
+  resetPinHint: 'Next, we email you a code to confirm.',
   sendCode: 'Send code',
   signIn: 'Sign in',
   signInAgainMessage:
