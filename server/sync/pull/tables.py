@@ -5,6 +5,7 @@ from functools import cached_property
 from typing import Any
 
 from django.db.models import Model, QuerySet
+from rest_framework.serializers import ListSerializer
 
 from accounts.records import LabSerializer, OrganizationSerializer, UserSerializer
 from common.serializers import Fields, RecordSerializer, UtcDateTimeField
@@ -51,6 +52,9 @@ class Table:
             if isinstance(field, UtcDateTimeField):
                 for row in rows:
                     row[name] = row[name] and format_utc_time(row[name])
+            elif isinstance(field, ListSerializer):
+                for row in rows:
+                    row[name] = row[name] and field.to_representation(row[name])
         return rows
 
 

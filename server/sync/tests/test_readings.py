@@ -118,3 +118,9 @@ def test_query_count_does_not_grow_with_row_count(tech_phone, event):
     # The first field record also changes the event's status.
     count_queries(1)
     assert count_queries(96) == count_queries(2)
+
+
+def test_purge_criteria_are_pulled_as_they_were_pushed(pm_phone, project):
+    criteria = [{"parameter": "turbidity", "tolerance": 10, "isPercent": True, "stableBelow": 5}]
+    pm_phone.push_action("updateProject", {"id": project.id, "purgeCriteria": criteria})
+    assert pm_phone.pull_changes()["projects"][str(project.id)]["purgeCriteria"] == criteria
