@@ -1,11 +1,12 @@
 import { groupBy } from '../domain/collections';
 import type { PlanCounts } from '../domain/fieldwork/progress';
+import { isEventEditable } from '../domain/planning/eventRules';
 import type { Lab, Location, Project, SamplingEvent } from '../domain/records';
 import { compareNames } from '../domain/text';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 import { listProjectEvents } from './events';
 import { listProjectLocations } from './locations';
-import { listLabs } from './organization';
+import { findOrganizationSummary, listLabs } from './organization';
 import { countPlannedBottles } from './progress';
 import { findRecord, listRecords } from './records';
 
@@ -27,6 +28,15 @@ export interface ProjectOverview extends Site {
 
 export type SetupStep = 'lab' | 'team' | 'project' | 'locations' | 'event';
 
+interface Portfolio {
+  organizationName: string;
+  projects: ProjectSummary[];
+  completedSteps: SetupStep[];
+}
+
+/** Older finished events get no progress bar, so the cost does not grow with a project's history. */
+const RECENT_EVENT_COUNT = 4;
+
 const CURRENT_EVENTS_CLAUSES = `
   WHERE NOT data ->> 'isDeleted' AND (status IN ('published', 'in_progress') OR id IN (
     SELECT (
@@ -35,6 +45,7 @@ const CURRENT_EVENTS_CLAUSES = `
     ) FROM projects
   )) ORDER BY date`;
 
+/** An archived project counts as `event`, because its events are not on the phone. */
 const SETUP_SQL = `
   SELECT 'lab' AS step WHERE EXISTS (SELECT 1 FROM labs)
   UNION ALL SELECT 'team' WHERE (SELECT COUNT(*) FROM users) > 1
@@ -78,9 +89,17 @@ export async function listProjectSummaries(executor: SqlExecutor): Promise<Proje
   );
 }
 
-/** An archived project counts as `event`, because its events are not on the phone. */
-export async function listCompletedSetupSteps(executor: SqlExecutor): Promise<SetupStep[]> {
-  return (await executor.queryRows<{ step: SetupStep }>(SETUP_SQL)).map((row) => row.step);
+/** Returns null until the first pull has delivered the organization. */
+export async function findPortfolio(executor: SqlExecutor): Promise<Portfolio | null> {
+  const organization = await findOrganizationSummary(executor);
+  const stepRows = await executor.queryRows<{ step: SetupStep }>(SETUP_SQL);
+  return (
+    organization && {
+      organizationName: organization.name,
+      projects: await listProjectSummaries(executor),
+      completedSteps: stepRows.map((row) => row.step),
+    }
+  );
 }
 
 export async function findSite(executor: SqlExecutor, projectId: string): Promise<Site | null> {
@@ -96,7 +115,9 @@ export async function findProjectOverview(
   const events = await listProjectEvents(executor, projectId);
   const countsByEventId = await countPlannedBottles(
     executor,
-    events.map((event) => event.id),
+    events
+      .filter((event, index) => index < RECENT_EVENT_COUNT || isEventEditable(event))
+      .map((event) => event.id),
   );
   return site && { ...site, events, countsByEventId };
 }

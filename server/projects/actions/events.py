@@ -89,7 +89,12 @@ def apply_event_form(work: UnitOfWork, event: SamplingEvent, data: ActionData) -
     check_references(work, event.project_id, data)
     values = {name: data[name] for name in FORM_FIELD_NAMES if name in data}
     removed_ids = set(data.get("removed_location_ids", []))
-    location_ids = dict.fromkeys([*event.location_ids, *data.get("added_location_ids", [])])
+    added_ids = [
+        key
+        for key in data.get("added_location_ids", [])
+        if not work.get_record(Location, key).is_deleted
+    ]
+    location_ids = dict.fromkeys([*event.location_ids, *added_ids])
     values["location_ids"] = [key for key in location_ids if key not in removed_ids]
     if len(values["location_ids"]) > MAX_EVENT_LOCATION_COUNT:
         raise InvalidError(f"An event has at most {MAX_EVENT_LOCATION_COUNT} locations.")

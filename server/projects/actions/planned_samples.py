@@ -7,7 +7,7 @@ from changes.unit_of_work import UnitOfWork
 from common.errors import InvalidError
 from common.models import BOTTLE_FIELD_NAMES
 from common.serializers import ApiSerializer, RecordSerializer
-from projects.models import MATERIAL_FIELD_NAMES, PlannedSample, QcType, SamplingEvent
+from projects.models import MATERIAL_FIELD_NAMES, Location, PlannedSample, QcType, SamplingEvent
 
 MAX_EVENT_LOCATION_COUNT = 1000
 MAX_PLANNED_SAMPLE_COUNT = 10_000
@@ -47,11 +47,21 @@ def check_blank_location(planned_sample: PlannedSample) -> None:
 
 
 def add_plan_lines(work: UnitOfWork, event: SamplingEvent, lines: list[ActionData]) -> None:
+    """A sample at a deleted location is stored as deleted, as if the deletion had come later."""
     for line in lines:
         values = {name: value for name, value in line.items() if name != "targets"}
         for target in line["targets"]:
+            location_id = target["location_id"]
+            is_deleted = (
+                location_id is not None and work.get_record(Location, location_id).is_deleted
+            )
             planned_sample = work.insert_record(
-                PlannedSample, project_id=event.project_id, event_id=event.id, **values, **target
+                PlannedSample,
+                project_id=event.project_id,
+                event_id=event.id,
+                is_deleted=is_deleted,
+                **values,
+                **target,
             )
             check_blank_location(planned_sample)
 

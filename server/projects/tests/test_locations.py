@@ -6,7 +6,7 @@ import pytest
 from projects.models import Location, PlannedSample, SamplingEvent
 from projects.short_codes import derive_short_code
 from projects.tests.factories import ProjectFactory
-from projects.tests.payloads import build_location
+from projects.tests.payloads import build_event, build_location
 
 CASES_PATH = Path(__file__).parents[3] / "test/fixtures/location-short-codes.json"
 
@@ -47,3 +47,12 @@ def test_a_deleted_location_leaves_only_unfinished_events(
     pm_phone.push_action("deleteLocation", {"id": location.id})
     assert PlannedSample.objects.get().is_deleted == is_removed
     assert SamplingEvent.objects.get().location_ids == ([] if is_removed else [location.id])
+
+
+def test_an_event_that_arrives_after_the_deletion_omits_the_location(
+    pm_phone, owner_phone, project, location
+):
+    owner_phone.push_action("deleteLocation", {"id": location.id})
+    pm_phone.push_action("createEvent", build_event(project, [location]))
+    assert PlannedSample.objects.get().is_deleted
+    assert SamplingEvent.objects.get().location_ids == []

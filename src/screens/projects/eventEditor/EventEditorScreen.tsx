@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import Send from 'lucide-react-native/icons/send';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -26,6 +25,7 @@ import { BottleOrderSheet } from '../event/BottleOrderSheet';
 import { useEditor } from '../shared/useEditor';
 import { DetailsFields } from './DetailsFields';
 import { createInitialState } from './initialState';
+import { PublishButton } from './PublishButton';
 import { SamplesStep } from './SamplesStep';
 
 const STEPS = ['details', 'samples'] as const;
@@ -79,12 +79,10 @@ function EventForm({ query, data, isCopy }: EventFormProps): ReactNode {
       {step === 'details' && plan.lines.length === 0 ? (
         <Button label={t('projects.eventEditor.next')} isWide onPress={() => setStep('samples')} />
       ) : (
-        <Button
-          icon={Send}
-          label={t('projects.event.publish')}
-          isWide
+        <PublishButton
+          hasSamples={plan.lines.length > 0}
           isBusy={save.isRunning}
-          onPress={() => save.run(true)}
+          onPublish={() => save.run(true)}
         />
       )}
     </>

@@ -52,10 +52,11 @@ export function SamplesStep({
 }: SamplesStepProps): ReactNode {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const [isByLocation, setIsByLocation] = useState(false);
+  const [prefersByLocation, setPrefersByLocation] = useState(false);
   const [searchText, setSearchText] = useState('');
   const { lengthUnit } = data.project;
   const eventLocations = selectByIds(data.locations, plan.locationIds);
+  const isByLocation = prefersByLocation && eventLocations.length > 0;
   const unsampledIds = excludeItems(
     plan.locationIds,
     plan.lines.flatMap((line) => line.locationIds),
@@ -81,7 +82,7 @@ export function SamplesStep({
 
   function toggleGrouping(): void {
     setSearchText('');
-    setIsByLocation(!isByLocation);
+    setPrefersByLocation(!isByLocation);
   }
 
   const emptyText = t(`projects.plan.${eventLocations.length > 0 ? 'empty' : 'noLocations'}`);

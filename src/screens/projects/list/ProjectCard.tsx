@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../../../components/cards/Card';
+import { Chip, ChipRow } from '../../../components/cards/Chip';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
 import { AppText } from '../../../components/text/AppText';
 import type { ProjectSummary } from '../../../database/projects';
@@ -25,11 +26,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactNode
       <View>
         <AppText variant="heading">{project.name}</AppText>
         <AppText variant="detail" color="muted">
-          {joinDetails(
-            project.client,
-            project.shortCode,
-            !leadingEvent && !project.archived && t('projects.list.noEvents'),
-          )}
+          {joinDetails(project.client, project.shortCode)}
         </AppText>
       </View>
       {leadingEvent && (
@@ -39,6 +36,11 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactNode
             {summarizeNames(currentEvents)}
           </AppText>
         </View>
+      )}
+      {!leadingEvent && !project.archived && (
+        <ChipRow>
+          <Chip label={t('projects.list.noEvents')} />
+        </ChipRow>
       )}
       <BottleProgress {...project.counts} />
     </Card>

@@ -2,8 +2,10 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AddButton } from '../../../components/buttons/AddButton';
+import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PillToggle } from '../../../components/fields/PillToggle';
@@ -11,8 +13,7 @@ import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen } from '../../../components/navigation/ListScreen';
 import { TabHeader } from '../../../components/navigation/TabHeader';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
-import { findOrganizationSummary } from '../../../database/organization';
-import { listProjectSummaries } from '../../../database/projects';
+import { findPortfolio } from '../../../database/projects';
 import { matchesSearch } from '../../../domain/text';
 import { useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
@@ -24,12 +25,11 @@ export function ProjectsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { sync } = useWorkspace();
-  const query = useDatabaseQuery(listProjectSummaries);
-  const { data: organization } = useDatabaseQuery(findOrganizationSummary);
+  const query = useDatabaseQuery(findPortfolio);
   const [searchText, setSearchText] = useState('');
   const [view, setView] = useState<'active' | 'archived'>('active');
 
-  const projects = query.data ?? [];
+  const projects = query.data?.projects ?? [];
   const activeProjects = projects.filter((project) => !project.archived);
   const archivedProjects = projects.filter((project) => project.archived);
   const visibleProjects =
@@ -38,20 +38,31 @@ export function ProjectsScreen(): ReactNode {
     matchesSearch(searchText, name, client, shortCode, siteAddress),
   );
 
+  const newProjectProps = {
+    label: t('projects.projectEditor.newTitle'),
+    onPress: () => navigation.navigate('ProjectEditor', {}),
+  };
+  const checklist = query.data && (
+    <SetupChecklist completedSteps={query.data.completedSteps} projectId={activeProjects[0]?.id} />
+  );
+  const isEmpty = visibleProjects.length === 0;
   const emptyKind = projects.length === 0 ? 'empty' : 'noActive';
   const emptyState = (
-    <EmptyState
-      icon={FolderPlus}
-      title={t(`projects.list.${emptyKind}Title`)}
-      message={t(`projects.list.${emptyKind}Message`)}
-    />
+    <View className="grow gap-3">
+      <EmptyState
+        icon={FolderPlus}
+        title={t(`projects.list.${emptyKind}Title`)}
+        message={t(`projects.list.${emptyKind}Message`)}
+      />
+      {checklist}
+    </View>
   );
   return (
     <ListScreen
       header={
         <TabHeader
           title={t('terms.tab.Projects')}
-          subtitle={organization?.name}
+          subtitle={query.data?.organizationName}
           action={
             <IconButton
               icon={FlaskConical}
@@ -61,21 +72,16 @@ export function ProjectsScreen(): ReactNode {
           }
         />
       }
-      query={query}
-      items={query.data && matches}
+      // Before the first pull the list is loading, not removed.
+      query={{ ...query, data: query.data ?? undefined }}
+      items={query.data ? matches : undefined}
       renderItem={(project) => <ProjectCard project={project} />}
-      emptyState={
-        visibleProjects.length > 0 ? <EmptyListText text={t('common.noMatches')} /> : emptyState
-      }
-      floatingButton={
-        <AddButton
-          label={t('projects.projectEditor.newTitle')}
-          onPress={() => navigation.navigate('ProjectEditor', {})}
-        />
-      }
+      emptyState={isEmpty ? emptyState : <EmptyListText text={t('common.noMatches')} />}
+      floatingButton={!isEmpty && <AddButton {...newProjectProps} />}
+      footer={query.data && isEmpty && <Button {...newProjectProps} isWide />}
       onRefresh={sync.syncNow}
     >
-      <SetupChecklist projectId={activeProjects[0]?.id} />
+      {!isEmpty && checklist}
       {projects.length > 1 && (
         <SearchField label={t('projects.list.search')} onSearch={setSearchText} />
       )}

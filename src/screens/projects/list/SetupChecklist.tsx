@@ -9,19 +9,23 @@ import { Disc } from '../../../components/cards/Disc';
 import { Row } from '../../../components/cards/Row';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
 import { SectionTitle } from '../../../components/text/SectionTitle';
-import { listCompletedSetupSteps, type SetupStep } from '../../../database/projects';
+import type { SetupStep } from '../../../database/projects';
 import { useAccount } from '../../../store/hooks';
-import { useDatabaseQuery } from '../../../store/useQuery';
 
 const SETUP_STEPS: SetupStep[] = ['lab', 'team', 'project', 'locations', 'event'];
 
-/** Leads to the first published event, then disappears. Its last two steps open `projectId`. */
-export function SetupChecklist({ projectId }: { projectId: string | undefined }): ReactNode {
+interface SetupChecklistProps {
+  completedSteps: SetupStep[];
+  /** The project that the last two steps open. */
+  projectId: string | undefined;
+}
+
+/** Leads to the first published event, then disappears. */
+export function SetupChecklist({ completedSteps, projectId }: SetupChecklistProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { role } = useAccount();
-  const { data: completedSteps } = useDatabaseQuery(listCompletedSetupSteps);
-  if (!completedSteps || completedSteps.includes('event')) return null;
+  if (completedSteps.includes('event')) return null;
 
   const steps = SETUP_STEPS.filter((step) => step !== 'team' || role === 'owner');
   const doneFlags = steps.map((step) => completedSteps.includes(step));
