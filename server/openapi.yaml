@@ -781,6 +781,311 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /projects/{project_id}/export:
+    get:
+      operationId: exportProject
+      description: Returns a data file of the project, or of its event `eventId`.
+      parameters:
+      - in: query
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - workbook
+          - equis
+          - wqx
+          type: string
+          minLength: 1
+        required: true
+      - in: path
+        name: project_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /projects/{project_id}/location-import:
+    post:
+      operationId: importLocations
+      description: Saves what the preview shows for the same file and options. It
+        is repeatable.
+      parameters:
+      - in: query
+        name: casingDiameter
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: casingElevation
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: groundElevation
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: includesUnlocated
+        schema:
+          type: boolean
+      - in: query
+        name: lat
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: lengthUnit
+        schema:
+          enum:
+          - ft
+          - m
+          type: string
+          minLength: 1
+      - in: query
+        name: lon
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: name
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: notes
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: path
+        name: project_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: screenBottom
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: screenTop
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: separator
+        schema:
+          enum:
+          - comma
+          - semicolon
+          - tab
+          - pipe
+          - space
+          type: string
+          minLength: 1
+      - in: query
+        name: sheetIndex
+        schema:
+          type: integer
+          minimum: 0
+      - in: query
+        name: type
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: wellDepth
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /projects/{project_id}/location-import/preview:
+    post:
+      operationId: previewLocations
+      description: Reads the location file in the body, and saves nothing.
+      parameters:
+      - in: query
+        name: casingDiameter
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: casingElevation
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: groundElevation
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: includesUnlocated
+        schema:
+          type: boolean
+      - in: query
+        name: lat
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: lengthUnit
+        schema:
+          enum:
+          - ft
+          - m
+          type: string
+          minLength: 1
+      - in: query
+        name: lon
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: name
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: notes
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: path
+        name: project_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: screenBottom
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: screenTop
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: separator
+        schema:
+          enum:
+          - comma
+          - semicolon
+          - tab
+          - pipe
+          - space
+          type: string
+          minLength: 1
+      - in: query
+        name: sheetIndex
+        schema:
+          type: integer
+          minimum: 0
+      - in: query
+        name: type
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      - in: query
+        name: wellDepth
+        schema:
+          type: integer
+          minimum: -1
+        description: The index of the field's column, or -1 for none.
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /sync/pull:
     get:
       operationId: pullChanges
@@ -3380,6 +3685,206 @@ components:
       - bottleCodes
       - recipient
       - token
+    ImportColumn:
+      type: object
+      properties:
+        header:
+          type: string
+        example:
+          type: string
+      required:
+      - example
+      - header
+    ImportMapping:
+      type: object
+      properties:
+        name:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        lat:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        lon:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        type:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        notes:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        casingElevation:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        casingDiameter:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        wellDepth:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        screenTop:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        screenBottom:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+        groundElevation:
+          type: integer
+          minimum: -1
+          description: The index of the field's column, or -1 for none.
+      required:
+      - casingDiameter
+      - casingElevation
+      - groundElevation
+      - lat
+      - lon
+      - name
+      - notes
+      - screenBottom
+      - screenTop
+      - type
+      - wellDepth
+    ImportPreview:
+      type: object
+      properties:
+        isGeographic:
+          type: boolean
+        separator:
+          enum:
+          - comma
+          - semicolon
+          - tab
+          - pipe
+          - space
+          - null
+          type: string
+          nullable: true
+        sheetNames:
+          type: array
+          items:
+            type: string
+        sheetIndex:
+          type: integer
+        hasUnlabeledLengths:
+          type: boolean
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        mapping:
+          $ref: '#/components/schemas/ImportMapping'
+        locations:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedLocation'
+        outline:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutlinePath'
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportProblem'
+      required:
+      - columns
+      - hasUnlabeledLengths
+      - isGeographic
+      - locations
+      - mapping
+      - outline
+      - problems
+      - separator
+      - sheetIndex
+      - sheetNames
+    ImportProblem:
+      type: object
+      properties:
+        line:
+          type: integer
+        code:
+          enum:
+          - ambiguous_number
+          - ambiguous_unit
+          - commented_row
+          - duplicate_name
+          - extra_cells
+          - invalid_coordinate
+          - invalid_geometry
+          - invalid_number
+          - missing_columns
+          - missing_coordinates
+          - missing_name
+          - name_is_date
+          - negative_length
+          - out_of_range
+          - outline_too_large
+          - projected_coordinates
+          - screen_elevation
+          - screen_order
+          - text_too_long
+          - unclosed_quote
+          - unsupported_datum
+          type: string
+        value:
+          type: string
+        name:
+          type: string
+        omittedField:
+          enum:
+          - name
+          - lat
+          - lon
+          - type
+          - notes
+          - casingElevation
+          - casingDiameter
+          - wellDepth
+          - screenTop
+          - screenBottom
+          - groundElevation
+          - null
+          type: string
+          nullable: true
+      required:
+      - code
+      - line
+      - name
+      - omittedField
+      - value
+    ImportResult:
+      type: object
+      properties:
+        newCount:
+          type: integer
+        updatedCount:
+          type: integer
+      required:
+      - newCount
+      - updatedCount
+    ImportedLocation:
+      type: object
+      properties:
+        location:
+          $ref: '#/components/schemas/Location'
+        change:
+          enum:
+          - new
+          - updated
+          - unchanged
+          type: string
+      required:
+      - change
+      - location
     InviteRequest:
       type: object
       properties:
