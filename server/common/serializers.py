@@ -15,6 +15,13 @@ Fields = dict[str, "serializers.Field[Any, Any, Any, Any]"]
 
 
 class UtcDateTimeField(serializers.DateTimeField):
+    def to_internal_value(self, value: datetime | str) -> datetime:
+        time = super().to_internal_value(value)
+        # Near year 1 or 9999, converting to a project's zone or adding a hold time overflows.
+        if not 1900 <= time.year <= 2999:
+            self.fail("overflow")
+        return time
+
     def to_representation(self, value: datetime) -> str:
         return format_utc_time(value)
 

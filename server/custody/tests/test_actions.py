@@ -39,6 +39,13 @@ def test_an_event_must_extend_its_own_chain(tech_phone, project, collected_event
     assert tech_phone.push_items(cooler.build_creation(), item) == [201, 409]
 
 
+def test_a_time_that_no_zone_can_show_is_refused(tech_phone, sealed_cooler):
+    item = sealed_cooler.build_opening(tech_phone.user)
+    get_item_event(item)["deviceTime"] = "0001-01-01T00:00:00.000Z"
+
+    assert push_refused_item(tech_phone, item) == (400, "invalid")
+
+
 def test_only_the_custodian_opens_a_cooler(pm_phone, sealed_cooler):
     item = sealed_cooler.build_opening(pm_phone.user)
 

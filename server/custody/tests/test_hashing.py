@@ -1,6 +1,6 @@
 import json
 import uuid
-from datetime import UTC
+from datetime import UTC, datetime
 
 import pytest
 from hypothesis import HealthCheck, given, settings
@@ -16,7 +16,7 @@ from custody.tests.fixture_files import read_fixture
 
 VECTORS = read_fixture("custody-hash-vectors.json")["vectors"]
 TEXTS = st.text(st.characters(codec="utf-8", exclude_characters="\0"), max_size=120)
-TIMES = st.datetimes(timezones=st.just(UTC)).map(format_utc_time)
+TIMES = st.floats(0, 3e10).map(lambda value: format_utc_time(datetime.fromtimestamp(value, UTC)))
 EVENT_FIELDS = {
     "deviceTime": TIMES,
     "gpsTime": st.none() | TIMES,
