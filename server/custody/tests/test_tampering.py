@@ -1,4 +1,5 @@
 from io import StringIO
+from unittest.mock import patch
 
 import pytest
 from django.core.management import CommandError, call_command
@@ -7,6 +8,7 @@ from django.db import connection
 from accounts.models import User
 from changes.unit_of_work import open_unit_of_work
 from custody.models import Cooler
+from custody.tests.coolers import CoolerBuilder
 from custody.tests.fixture_files import read_fixture
 from projects.models import ProjectRecord
 from sync.pull.tables import TABLES
@@ -81,3 +83,27 @@ def test_a_changed_hashed_field_is_invalid_and_names_the_event(org, event_id, fi
 
     assert (exit_status, Cooler.objects.get().verification_result) == (1, "invalid")
     assert any(line.startswith("invalid") and event_id in line for line in output.splitlines())
+
+
+def test_a_push_whose_rules_have_not_run_is_not_tampering(tech_phone, project, collected_events):
+    items = CoolerBuilder(project).build_sealed_cooler(tech_phone.user, collected_events)
+    with patch("sync.views.reconcile_organization"):
+        assert tech_phone.push_items(*items) == [201] * 3
+
+    assert run_audit() == (0, "Checked 7 events: 0 invalid, 0 incomplete.\n")
+
+
+def test_an_event_that_has_not_arrived_does_not_fail_the_audit(
+    tech_phone, lab_phone, sealed_cooler
+):
+    sealed_cooler.build_offer(tech_phone.user, lab_phone.user)
+    acceptance = sealed_cooler.build_acceptance(lab_phone.user)
+    assert lab_phone.push_items(acceptance, sealed_cooler.build_receipt(lab_phone.user)) == [
+        202,
+        201,
+    ]
+
+    exit_status, output = run_audit()
+
+    assert exit_status == 0
+    assert f"incomplete: cooler {sealed_cooler.id}" in output

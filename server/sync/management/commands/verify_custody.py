@@ -4,8 +4,8 @@ from typing import Any
 from django.core.management.base import BaseCommand, CommandError
 
 from accounts.models import Organization
-from custody.audit import audit_organization
 from custody.models import CustodyEvent, VerificationResult
+from sync.custody_audit import audit_organization
 
 
 class Command(BaseCommand):
