@@ -8,7 +8,7 @@ import { receiveCooler } from '../../src/commands/custody/receiveCooler';
 import type { ReceiptCondition } from '../../src/commands/custody/recipientEvents';
 import { shipCooler } from '../../src/commands/custody/shipCooler';
 import { loadCoolerReport } from '../../src/database/custodyReports';
-import { getRecord } from '../../src/database/records';
+import { getRecord, listRecords } from '../../src/database/records';
 import {
   formatOfferQr,
   formatSealQr,
@@ -90,6 +90,11 @@ export function receiveAtLab(
 
 export async function getCoolerReport({ database, services }: Phone, coolerId: string) {
   return (await loadCoolerReport(database, coolerId, services.crypto.hashText))!;
+}
+
+export async function listOpenReviewKinds({ database }: Phone) {
+  const items = await listRecords(database, 'reviewItems', 'WHERE resolvedAt IS NULL');
+  return items.map((item) => item.kind).sort();
 }
 
 /** Signs in one user of each custody role. The technician has collected MW-1 and not synced it. */

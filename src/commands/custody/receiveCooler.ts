@@ -24,10 +24,11 @@ interface IntakeValues extends ReceiptValues {
 /** A cooler that has never synced to this phone is received from its seal alone. */
 async function loadState(
   { transaction, account, now }: CommandScope,
-  { coolerId, seal }: IntakeValues,
+  { coolerId, seal, ticket }: IntakeValues,
 ): Promise<CoolerState> {
   const state = await findCoolerState(transaction, coolerId);
   if (state) return state;
+  if (ticket?.cooler.id === coolerId) return deriveCoolerState(ticket.cooler, [], []);
   if (!seal || !account.labId) throw new AppError('not_found', `Cooler ${coolerId} is unknown.`);
   const { sealCode } = seal;
   const values = { id: coolerId, name: sealCode, labId: account.labId, sealCode, createdAt: now };
@@ -53,7 +54,7 @@ export async function receiveCooler(workspace: Workspace, values: IntakeValues):
     const ticket = findAcceptableTicket(await loadState(scope, values), values);
     if (ticket && seal) await saveAcceptance(scope, { ...values, ticket, seal });
     const state = await loadState(scope, values);
-    const event = await createReceiptEvent(scope, state, values);
+    const event = await createReceiptEvent(scope, state, values, values.ticket?.offer);
     await scope.saveAction({
       action: 'receiveCooler',
       data: { event },

@@ -87,7 +87,7 @@ export async function receiveOnSamePhone(
   }
   const state = await getCoolerState(workspace, offer.coolerId);
   await actAsRecipient(workspace, session, async (api, scope) => {
-    const event = await createReceiptEvent(scope, state, values);
+    const event = await createReceiptEvent(scope, state, values, offer);
     await unwrapReply(api.POST('/handover/receive', { body: { event, pin } }));
   });
 }
