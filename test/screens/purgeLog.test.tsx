@@ -27,7 +27,7 @@ test('a captured row keeps the meter id on the values that were not edited', asy
   await app.pressControl('Connect to BLE-C600');
   await app.pressControl('Capture');
   await app.fillField('Depth to water', '12.42');
-  await app.fillField('ORP', '-90');
+  await app.fillField('ORP (mV)', '-90');
   await app.pressControl('Save row');
   await app.findByText('0 of 6 stable');
   expect(await listStoredReadings(tech)).toMatchObject([
@@ -45,6 +45,7 @@ test('the row after a saved one starts blank and needs a value', async () => {
   await app.pressControl('Type values');
   await app.fillField('pH', '7.1');
   await app.pressControl('Save row');
+  await app.findByText('0 of 6 stable');
   await app.pressControl('Type values');
   await app.findByText('Last row: 7.10');
   await app.pressControl('Save row');

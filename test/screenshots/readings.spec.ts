@@ -1,3 +1,6 @@
+import { expect } from '@playwright/test';
+
+import { updateLocation } from '../../src/commands/locations/updateLocation';
 import { syncPhones } from '../support/phone';
 import { planEvent } from '../support/plan';
 import type { PreviewDriver } from '../support/previewDriver';
@@ -29,7 +32,7 @@ test('manual readings', async ({ openApp }) => {
   for (const name of ['Back', 'Back', 'Add reading']) await app.pressControl(name);
   await app.fillField('Value', '12.42');
   await captureState(app, [], 'Water elevation', 'add');
-  await captureState(app, ['Save reading'], 'Saved Depth', 'add-saved');
+  await captureState(app, ['Save reading'], 'Latest readings', 'add-saved');
   for (const name of ['Parameter', 'pH']) await app.pressControl(name);
   await app.fillField('Value', '71');
   await captureState(app, ['Save reading'], 'Is this value right?', 'add-implausible');
@@ -78,7 +81,7 @@ test('purge log', async ({ openApp }) => {
   await captureState(app, ['Capture'], 'From the meter', 'row-captured');
   await captureState(app, ['Back'], 'not saved yet', 'purge-draft');
   await app.page.evaluate(() => previewServices.location.setFix(null));
-  await captureState(app, ['Continue', 'Save row', 'Show table'], 'Swipe sideways', 'purge-table');
+  await captureState(app, ['Continue', 'Save row', 'Show table'], 'Low accuracy', 'purge-table');
   await captureState(app, [/^Row at/], 'Void row', 'purge-row');
   await captureState(app, ['Close', 'Back', /^Readings/], 'Purge row', 'list-purge-rows');
 });
@@ -91,4 +94,26 @@ test('purge criteria', async ({ openApp }) => {
     'Use defaults',
     'criteria',
   );
+});
+
+test('a purge typed straight through until it is stable', async ({ openApp }) => {
+  const { owner, tech, plan } = await createWellVisit();
+  const name = 'MW-1 replacement, deep bedrock well north of the former loading rack';
+  await updateLocation(owner, { id: plan.location.id, name });
+  await syncPhones(owner);
+  const app = await openApp(tech);
+  for (const control of [WELL_BUTTON, 'Purge log']) await app.pressControl(control);
+  for (const turbidity of ['4.9', '4.2', '3.8']) {
+    await app.pressControl('Type values');
+    await app.fillField('Depth to water', '12.6');
+    for (const text of ['200', '7,01', '12450', '11.4', '0.4', '-184.5', turbidity]) {
+      await app.page.keyboard.press('Enter');
+      await expect(app.page.locator('input:focus')).toHaveValue('');
+      await app.page.keyboard.type(text);
+    }
+    await app.saveScreenshot('readings/row-typed');
+    await app.page.keyboard.press('Enter');
+    await app.waitForText(new RegExp(`^${turbidity}$`));
+  }
+  await captureState(app, [], 'Stable and ready', 'purge-stable');
 });

@@ -30,7 +30,7 @@ export const meters = {
   lostMessage: '{{name}} disconnected. Only the values that you captured are saved.',
   nearby: 'Nearby meters',
   searching: 'Looking for meters',
-  searchingMessage: 'Turn the meter on and close its maker’s app.',
+  searchingMessage: 'Turn the meter on, and close any other app that uses it.',
   supported:
     'Works with Vernier Go Direct, Yinmik BLE-C600 and BLE-YC01. Type the readings of any other meter.',
   lastUsed: 'Last used',

@@ -84,7 +84,7 @@ export const readings = {
     rule: 'Stable means that the last three rows agree within the limit. A well that does not stabilize can be sampled, with a reason.',
     showTable: 'Show table',
     showTrends: 'Show trends',
-    tableHint: 'Swipe sideways for more columns. Tap a row to see or correct it.',
+    tableHint: 'Swipe for more columns. Tap a row to correct it.',
     time: 'Time',
     volume: 'Purged',
     liters: 'L',
@@ -95,6 +95,7 @@ export const readings = {
   row: {
     title: 'Purge row',
     numberedTitle: 'Purge row {{number}}',
+    labelWithUnit: '{{label}} ({{unit}})',
     previousRow: 'Last row: {{value}}',
     fromMeter: 'From the meter',
     captured: 'Captured {{time}}',

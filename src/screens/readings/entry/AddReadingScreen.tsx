@@ -68,12 +68,13 @@ function ReadingForm({ records, draftKey, draft }: ReadingFormProps): ReactNode 
     setSavedReadings(readings);
     setValue('value', '');
   });
-  const save = useAsyncAction(() =>
-    handleSubmit((output) => {
+  const save = useAsyncAction(() => {
+    setSavedReadings([]);
+    return handleSubmit((output) => {
       const value = { ...resolveParameter(output, project.lengthUnit), value: output.value };
       return submitEntry({ values: [{ ...value, meterId: null }], draftKey });
-    })(),
-  );
+    })();
+  });
 
   const input = useWatch({ control }) as ReadingFormInput;
   const selection = resolveParameter(input, project.lengthUnit);

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { Chip, ChipRow } from '../../../components/cards/Chip';
 import { FormNumberField } from '../../../components/fields/FormFields';
+import type { NumberFieldProps } from '../../../components/fields/NumberField';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
@@ -93,6 +94,15 @@ export function PurgeRowForm({
     return t('readings.row.previousRow', { value: formatReadingValue(reading) });
   }
 
+  // A half-width field has no room for both the unit and the ± key.
+  function getLabelProps(parameter: PurgeParameter): NumberFieldProps {
+    const label = getParameterLabel(parameter);
+    const unit = getParameterDisplayUnit(parameter, lengthUnit);
+    return PARAMETERS[parameter].plausibleRange[0] < 0
+      ? { label: t('readings.row.labelWithUnit', { label, unit }) }
+      : { label, unit, isUnsigned: true };
+  }
+
   const header = (
     <Header
       title={t('readings.row.numberedTitle', { number: rowIndex + 1 })}
@@ -126,10 +136,8 @@ export function PurgeRowForm({
               <FormNumberField
                 control={control}
                 name={parameter}
-                label={getParameterLabel(parameter)}
-                unit={getParameterDisplayUnit(parameter, lengthUnit)}
+                {...getLabelProps(parameter)}
                 hint={getHint(parameter)}
-                isUnsigned={PARAMETERS[parameter].plausibleRange[0] >= 0}
                 autoFocus={parameter === firstBlankParameter}
                 returnKeyType={nextParameter ? 'next' : 'done'}
                 submitBehavior="submit"

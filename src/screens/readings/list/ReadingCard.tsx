@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { Disc } from '../../../components/cards/Disc';
 import { RowCard } from '../../../components/cards/Row';
 import { PositionLine } from '../../../components/position/PositionLine';
+import { AppText } from '../../../components/text/AppText';
 import type { LocationReadings } from '../../../database/readings';
 import { describeMeasurement } from '../../../domain/readings/parameters';
 import type { ReadingGroup } from '../../../domain/readings/readingGroups';
 import { describeWaterElevation } from '../../../domain/readings/waterLevel';
-import { joinDetails } from '../../../domain/text';
 import { formatDateTime } from '../../../domain/times';
 import { ReadingSheet, VoidLabel } from './ReadingSheet';
 
@@ -31,16 +31,14 @@ export function ReadingCard({ records, group: { id, readings } }: ReadingCardPro
   const isPurgeRow = firstReading.purgeRowId !== null;
   const validReadings = readings.filter((reading) => !reading.voidReason);
   const isVoided = validReadings.length === 0;
-  const details = validReadings.map((reading) =>
-    isPurgeRow
-      ? describeMeasurement(reading)
-      : describeWaterElevation(reading, location, project.lengthUnit),
-  );
+  const summary = isPurgeRow
+    ? t('readings.readingCount', { count: validReadings.length })
+    : (describeWaterElevation(firstReading, location, project.lengthUnit) ?? firstReading.meterId);
   return (
     <>
       <RowCard
         title={isPurgeRow ? t('readings.row.title') : describeMeasurement(firstReading)}
-        detail={joinDetails(...details, !isPurgeRow && firstReading.meterId)}
+        detail={formatDateTime(firstReading.takenAt, project.timeZone)}
         leading={
           <Disc
             icon={isVoided ? Ban : ICONS[isPurgeRow ? 'purge' : firstReading.source]}
@@ -49,11 +47,12 @@ export function ReadingCard({ records, group: { id, readings } }: ReadingCardPro
         }
         onPress={() => setIsOpen(true)}
       >
-        {isVoided && <VoidLabel reading={firstReading} />}
-        <PositionLine
-          timeText={formatDateTime(firstReading.takenAt, project.timeZone)}
-          position={firstReading}
-        />
+        {isVoided ? (
+          <VoidLabel reading={firstReading} />
+        ) : (
+          summary && <AppText variant="detail">{summary}</AppText>
+        )}
+        <PositionLine position={firstReading} />
       </RowCard>
       {isOpen && <ReadingSheet records={records} groupId={id} onClose={() => setIsOpen(false)} />}
     </>

@@ -5,22 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { addReadings } from '../../../commands/readings/addReadings';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { RowGroup } from '../../../components/cards/Card';
 import { ChipRow } from '../../../components/cards/Chip';
-import { Row } from '../../../components/cards/Row';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import { GpsChip } from '../../../components/position/GpsChip';
 import { usePosition } from '../../../components/position/usePosition';
 import { AppText } from '../../../components/text/AppText';
 import type { LocationReadings } from '../../../database/readings';
-import { formatChannelValues, isChannelStable } from '../../../domain/meters/channels';
-import { getDisplayUnit, getParameterLabel } from '../../../domain/readings/parameters';
+import { isChannelStable } from '../../../domain/meters/channels';
 import type { Reading } from '../../../domain/records';
 import { useWorkspace } from '../../../store/hooks';
 import { useAsyncAction } from '../../../store/useAsyncAction';
 import { RecentReadings, SavedNotice } from '../list/RecentReadings';
-import { StabilityValue } from '../StabilityValue';
+import { ChannelList } from './ChannelList';
 import { LiveReadout } from './LiveReadout';
 import { useMeterState } from './useMeter';
 
@@ -85,22 +82,11 @@ export function MeterCapture({ records, onDisconnect }: MeterCaptureProps): Reac
       <LiveReadout state={state} channel={selectedChannel} />
       <SavedNotice readings={savedReadings} />
       {channels.length > 1 && (
-        <RowGroup>
-          {channels.map((channel, index) => (
-            <Row
-              key={channel.parameter}
-              title={getParameterLabel(channel.parameter)}
-              trailing={
-                <StabilityValue
-                  text={formatChannelValues(channel).at(-1)}
-                  unit={getDisplayUnit(channel)}
-                  isStable={isChannelStable(channel)}
-                />
-              }
-              onPress={() => setSelectedIndex(index)}
-            />
-          ))}
-        </RowGroup>
+        <ChannelList
+          channels={channels}
+          selectedIndex={selectedIndex}
+          onSelect={setSelectedIndex}
+        />
       )}
       <AppText variant="detail" color="muted" className="text-center">
         {t('meters.captureHint')}

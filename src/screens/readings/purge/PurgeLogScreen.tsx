@@ -95,12 +95,11 @@ export function PurgeLogScreen({ navigation, route }: ScreenProps<'PurgeLog'>): 
       actions={[capture]}
       onRefresh={workspace.sync.syncNow}
     >
-      {!showsTable &&
-        (isConnected ? (
-          <LiveReadout state={meterState} channel={channels[0] ?? meterState.channels[0]} />
-        ) : (
-          <MeterBar {...records.visitKey} isPairingOnly />
-        ))}
+      {isConnected ? (
+        <LiveReadout state={meterState} channel={channels[0] ?? meterState.channels[0]} />
+      ) : (
+        !showsTable && <MeterBar {...records.visitKey} isPairingOnly />
+      )}
       {hasDraft && (
         <Notice
           tone="warning"
