@@ -4,8 +4,9 @@ import math
 from collections import Counter
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db import transaction
-from django.db.models import Count, Sum
+from django.db.models import Count, OuterRef, QuerySet, Sum
 
 from accounts.models import Device, User
 from accounts.permissions import FIELD_ROLES, MANAGER_ROLES, get_org_id
@@ -37,11 +38,18 @@ def count_required_codes(user: User) -> Counter[UUID]:
     return counts + (planned - collected)
 
 
-def count_unused_codes(block: CodeBlock) -> int:
+def count_unused_codes(blocks: QuerySet[CodeBlock]) -> dict[CodeBlock, int]:
     samples = Sample.objects.filter(
-        project_id=block.project_id, sequence__range=(block.first_sequence, block.last_sequence)
+        project=OuterRef("project"),
+        sequence__gte=OuterRef("first_sequence"),
+        sequence__lte=OuterRef("last_sequence"),
     )
-    return BLOCK_SIZE - samples.values("sequence").distinct().count()
+    # Overflow codes share their block's last sequence.
+    used_sequences = ArraySubquery(samples.values("sequence").distinct())
+    return {
+        block: BLOCK_SIZE - len(block.used_sequences)
+        for block in blocks.annotate(used_sequences=used_sequences)
+    }
 
 
 @transaction.atomic
@@ -66,8 +74,7 @@ def replenish_code_blocks(device: Device, database_id: UUID) -> list[CodeBlock]:
     blocks = CodeBlock.objects.filter(
         device=device, database_id=database_id, project_id__in=missing_counts, is_exhausted=False
     )
-    for block in blocks:
-        unused_count = count_unused_codes(block)
+    for block, unused_count in count_unused_codes(blocks).items():
         missing_counts[block.project_id] -= unused_count
         if unused_count == 0:
             blocks.filter(id=block.id).update(is_exhausted=True)

@@ -5,6 +5,7 @@ import { voidSamples } from '../../src/commands/fieldwork/voidSamples';
 import { findEventRun } from '../../src/database/fieldworkEvents';
 import { getRecord, listRecords } from '../../src/database/records';
 import { collectLocation, startFieldDay } from '../support/collection';
+import { createSealedCooler } from '../support/custody';
 import { buildPositionStamp, syncPhones } from '../support/phone';
 
 test('a bottle voided twice has one void event and is due again', async () => {
@@ -19,6 +20,15 @@ test('a bottle voided twice has one void event and is due again', async () => {
     openCount: 1,
     locations: [{ status: 'in_progress' }],
   });
+});
+
+test('a bottle in a sealed cooler cannot be voided', async () => {
+  const { tech, event, location } = await startFieldDay();
+  const samples = await collectLocation(tech, event.id, location.id);
+  await createSealedCooler(tech, samples);
+  await expect(
+    voidSamples(tech, [samples[0]!.id], 'Broken', buildPositionStamp(tech)),
+  ).rejects.toMatchObject({ code: 'void_sealed' });
 });
 
 test('a correction reaches the manager with the recorded time kept', async () => {

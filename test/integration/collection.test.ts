@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { cancelEvent } from '../../src/commands/events/cancelEvent';
+import { loadEventProgress } from '../../src/database/progress';
 import { listRecords } from '../../src/database/records';
 import type { TableName } from '../../src/domain/records';
 import { collectLocation, startFieldDay } from '../support/collection';
@@ -128,4 +129,17 @@ test('a phone that knows of a cancellation refuses to collect', async () => {
   await cancelEvent(owner, event.id);
   await syncPhones(owner, tech);
   await expect(collect()).rejects.toMatchObject({ code: 'work_closed' });
+});
+
+test('progress takes three queries, none of which scans a table', async () => {
+  const { tech, event } = await startEvent();
+  const statements: string[] = [];
+  tech.services.databases.setStatementHook((sql) => statements.push(sql));
+  await loadEventProgress(tech.database, [event]);
+  tech.services.databases.setStatementHook(null);
+  const plans = await Promise.all(
+    statements.map((sql) => tech.database.queryRows(`EXPLAIN QUERY PLAN ${sql}`)),
+  );
+  expect(statements).toHaveLength(3);
+  expect(JSON.stringify(plans)).not.toMatch(/SCAN (sample|planned|reading|photo|location)/);
 });

@@ -72,6 +72,16 @@ def test_a_change_to_work_that_the_manager_had_pulled_is_not_flagged(
     assert not ReviewItem.objects.filter(kind="plan_changed").exists()
 
 
+@parametrize_order
+def test_a_deleted_event_with_bottles_is_flagged_as_cancelled(
+    pm_phone, tech_phone, planned_sample, order
+):
+    deletion = build_item("deleteEvent", {"id": planned_sample.event_id})
+    collection = build_collection_item(tech_phone.user, planned_sample)
+    push_in_order(order([(pm_phone, deletion), (tech_phone, collection)]))
+    assert get_details()["cause"] == "event_cancelled"
+
+
 def test_an_edited_line_lists_plan_and_sample_values(pm_phone, tech_phone, planned_sample):
     pm_phone.push_items(build_plan_change("line_edited", planned_sample))
     tech_phone.push_items(build_collection_item(tech_phone.user, planned_sample))

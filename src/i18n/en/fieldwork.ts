@@ -37,7 +37,6 @@ export const fieldwork = {
     all: 'Collect all ({{count}})',
     allVoided: 'Every bottle of this sample is voided.',
     button: 'Collect',
-    collectedAt: 'Collected {{time}}',
     composite: 'Composite sample',
     compositeDetail: 'Mixed from several points or times',
     confirm_one: 'Collect {{count}} bottle',
@@ -55,7 +54,7 @@ export const fieldwork = {
     unplanned: 'Not planned',
     unstableLabel: 'Why sample now?',
     unstableMessage: 'The purge readings are not stable yet.',
-    unstableReasons: { dry: 'Purged dry', time: 'Time limit reached', turbid: 'Stays turbid' },
+    unstableReasons: { dry: 'Purged dry', time: 'Time limit', turbid: 'Stays turbid' },
   },
   correction: {
     confirm: 'Save correction',

@@ -1,6 +1,6 @@
 export const home = {
   continueAt: 'Continue at {{name}}',
-  emptyMessage: 'Events appear here once your project manager publishes them. Pull down to check.',
+  emptyMessage: 'Events appear here once your project manager publishes them.',
   emptyTitle: 'Nothing assigned',
   greeting: {
     afternoon: 'Good afternoon, {{name}}',

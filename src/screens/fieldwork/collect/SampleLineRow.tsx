@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/buttons/Button';
 import { Chip } from '../../../components/cards/Chip';
@@ -51,7 +52,12 @@ export function SampleLineRow({ row, project, onCollect }: SampleLineRowProps): 
     const time = formatTime(firstSample.collectedAt, project.timeZone);
     return {
       trailing: (
-        <Chip tone="success" icon={Check} label={t('fieldwork.collect.collectedAt', { time })} />
+        <View className="items-center gap-0.5">
+          <Chip tone="success" icon={Check} label={t('fieldwork.set.status.collected')} />
+          <AppText variant="caption" color="muted">
+            {time}
+          </AppText>
+        </View>
       ),
       onPress: () => navigate('SampleSet', { sampleSetId: firstSample.sampleSetId }),
     };
@@ -61,7 +67,7 @@ export function SampleLineRow({ row, project, onCollect }: SampleLineRowProps): 
     <Row
       title={row.analyses.join(', ')}
       detail={joinDetails(
-        `${count} × ${row.bottleType}`,
+        count > 1 ? `${count} × ${row.bottleType}` : row.bottleType,
         row.preservative,
         holdTimeHours !== null &&
           holdTimeHours <= MAX_SHOWN_HOLD_HOURS &&

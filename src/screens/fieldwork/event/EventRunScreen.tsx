@@ -71,7 +71,7 @@ function EventRunList({ run, query }: { run: EventRun; query: QueryResult<unknow
         <WorkItemCard
           eventId={eventId}
           item={item}
-          isNext={item.id === nextLocationId}
+          isNext={canFinish && item.id === nextLocationId}
           distanceText={item.location && describeDistance(stamp, item.location, project.lengthUnit)}
         />
       )}

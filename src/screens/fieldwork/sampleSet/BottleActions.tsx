@@ -11,15 +11,15 @@ import { useAppNavigation } from '../../../components/navigation/useAppNavigatio
 import { usePosition } from '../../../components/position/usePosition';
 import { MenuSheet } from '../../../components/sheets/MenuSheet';
 import { ReasonSheet } from '../../../components/sheets/ReasonSheet';
+import type { SetBottle } from '../../../database/samples';
 import { getSetTime } from '../../../domain/fieldwork/sampleSets';
-import type { Sample } from '../../../domain/records';
 import { useWorkspace } from '../../../store/hooks';
 import { CorrectTimeSheet } from './CorrectTimeSheet';
 
 /** One bottle, or every unvoided bottle of a set. */
 export interface BottleSelection {
   name: string;
-  bottles: Sample[];
+  bottles: SetBottle[];
   /** Without it, the menu shows. */
   action?: 'correct' | 'void';
 }
@@ -65,6 +65,7 @@ export function BottleActions({ selection, timeZone, onChange }: BottleActionsPr
     );
   }
   const isEditable = time !== null;
+  const isPrinted = bottles.some((bottle) => bottle.labelPrintCount > 0);
   return (
     <MenuSheet
       title={name}
@@ -77,7 +78,7 @@ export function BottleActions({ selection, timeZone, onChange }: BottleActionsPr
         },
         isEditable && {
           icon: Printer,
-          label: t('fieldwork.set.reprint', { count }),
+          label: t(isPrinted ? 'fieldwork.set.reprint' : 'fieldwork.set.print', { count }),
           onPress: () => navigate('PrintLabels', { sampleIds }),
         },
         isEditable && {
