@@ -3,6 +3,7 @@ import { publishEvent } from '../../src/commands/events/publishEvent';
 import { updateEvent } from '../../src/commands/events/updateEvent';
 import { deleteLocation } from '../../src/commands/locations/deleteLocation';
 import { updateLocation } from '../../src/commands/locations/updateLocation';
+import { setArchiveSubscription } from '../../src/commands/projects/setArchiveSubscription';
 import { updateProject } from '../../src/commands/projects/updateProject';
 import { listPlannedSamples, listProjectEvents } from '../../src/database/events';
 import { listUnsyncedItems } from '../../src/database/outbox';
@@ -98,4 +99,13 @@ test('the length unit is fixed once an event is published', async () => {
   await expect(updateProject(owner, { id: project.id, lengthUnit: 'm' })).rejects.toMatchObject({
     code: 'length_unit_locked',
   });
+});
+
+test('the events of an archived project return to the phone on demand', async () => {
+  const { owner, project } = await createOwnerPlan();
+  await updateProject(owner, { id: project.id, archived: true });
+  await syncPhones(owner);
+  expect(await listProjectEvents(owner.database, project.id)).toHaveLength(0);
+  await setArchiveSubscription(owner, project.id, true);
+  expect(await listProjectEvents(owner.database, project.id)).toHaveLength(1);
 });

@@ -26,8 +26,8 @@ import { AddAnalysesSheet } from './AddAnalysesSheet';
 import { AddQcSheet } from './AddQcSheet';
 import { LineSheet } from './LineSheet';
 import { LocationPlanCard } from './LocationPlanCard';
-import { LocationsField } from './LocationsField';
 import type { PlanSheetProps } from './PlanSheetProps';
+import { useLocationsField } from './useLocationsField';
 
 type OpenSheet =
   | { kind: 'qc' }
@@ -67,6 +67,13 @@ export function SamplesStep({
         .filter((location) => matchesSearch(searchText, location?.name))
         .map((location) => ({ id: location?.id ?? 'blanks', location }))
     : plan.lines.map((line, index) => ({ id: String(index), line }));
+
+  const locationsField = useLocationsField({
+    label: t('projects.plan.locations'),
+    locations: data.locations,
+    selectedIds: plan.locationIds,
+    onChange: (locationIds) => onChange(setPlanLocations(plan, locationIds)),
+  });
 
   const sheetProps: PlanSheetProps = {
     plan,
@@ -112,12 +119,7 @@ export function SamplesStep({
         emptyState={<EmptyListText text={isByLocation ? t('common.noMatches') : emptyText} />}
       >
         {children}
-        <LocationsField
-          label={t('projects.plan.locations')}
-          locations={data.locations}
-          selectedIds={plan.locationIds}
-          onChange={(locationIds) => onChange(setPlanLocations(plan, locationIds))}
-        />
+        {locationsField.field}
         {eventLocations.length > 0 && (
           <>
             <View className="flex-row gap-2">
@@ -161,6 +163,7 @@ export function SamplesStep({
           />
         )}
       </ListScreen>
+      {locationsField.picker}
       {sheet?.kind === 'analyses' && <AddAnalysesSheet {...sheetProps} {...sheet} />}
       {sheet?.kind === 'line' && <LineSheet {...sheetProps} {...sheet} />}
       {sheet?.kind === 'qc' && <AddQcSheet {...sheetProps} />}

@@ -7,7 +7,7 @@ import type { LengthUnit } from '../../../domain/geometry';
 import type { TargetInput } from '../../../domain/planning/formSchemas';
 import type { Location } from '../../../domain/records';
 import { FieldPair } from '../shared/FieldPair';
-import { LocationsField } from './LocationsField';
+import { useLocationsField } from './useLocationsField';
 
 interface TargetFieldsProps {
   /** Null when the location is fixed. */
@@ -22,17 +22,17 @@ export function TargetFields({ locations, lengthUnit, hasDepth }: TargetFieldsPr
   const { control } = useFormContext<TargetInput>();
   const { field, fieldState } = useController({ control, name: 'locationIds' });
   const depthTexts = useWatch({ control, name: ['depthTop', 'depthBottom'] });
+  const locationsField = useLocationsField({
+    label: t('projects.line.locations'),
+    locations: locations ?? [],
+    selectedIds: field.value,
+    error: fieldState.error?.message,
+    onChange: field.onChange,
+  });
   return (
     <>
-      {locations && (
-        <LocationsField
-          label={t('projects.line.locations')}
-          locations={locations}
-          selectedIds={field.value}
-          error={fieldState.error?.message}
-          onChange={field.onChange}
-        />
-      )}
+      {locations && locationsField.field}
+      {locationsField.picker}
       {(hasDepth || depthTexts.some(Boolean)) && (
         <FieldPair>
           <FormNumberField

@@ -9,44 +9,45 @@ import { selectByIds } from '../../../domain/planning/selection';
 import type { Location } from '../../../domain/records';
 import { listLocationOptions } from './pickerOptions';
 
-interface LocationsFieldProps extends FieldProps {
+interface LocationsFieldOptions extends FieldProps {
   locations: Location[];
   selectedIds: readonly (string | null)[];
-  /** Called when the picker closes, so that "Select none" on the way loses no planned sample. */
+  /** Called when the picker closes, so an intermediate empty selection loses no planned sample. */
   onChange(selectedIds: string[]): void;
 }
 
-export function LocationsField({
+/** Render `picker` outside any virtualized list, so that its own list is not nested. */
+export function useLocationsField({
   locations,
   selectedIds,
   onChange,
   ...fieldProps
-}: LocationsFieldProps): ReactNode {
+}: LocationsFieldOptions): { field: ReactNode; picker: ReactNode } {
   const [pendingIds, setPendingIds] = useState<string[] | null>(null);
   const sortIds = (ids: readonly (string | null)[]): string[] =>
     selectByIds(locations, ids).map((location) => location.id);
-  return (
-    <>
+  return {
+    field: (
       <PressableField
         {...fieldProps}
         text={summarizeLocations(locations, selectedIds)}
         icon={ChevronDown}
         onPress={() => setPendingIds(sortIds(selectedIds))}
       />
-      {pendingIds && (
-        <PickerSheet
-          title={`${fieldProps.label} (${pendingIds.length})`}
-          options={listLocationOptions(locations)}
-          values={pendingIds}
-          isMultiple
-          onChange={setPendingIds}
-          onClose={() => {
-            setPendingIds(null);
-            const newIds = sortIds(pendingIds);
-            if (newIds.join() !== sortIds(selectedIds).join()) onChange(newIds);
-          }}
-        />
-      )}
-    </>
-  );
+    ),
+    picker: pendingIds && (
+      <PickerSheet
+        title={`${fieldProps.label} (${pendingIds.length})`}
+        options={listLocationOptions(locations)}
+        values={pendingIds}
+        isMultiple
+        onChange={setPendingIds}
+        onClose={() => {
+          setPendingIds(null);
+          const newIds = sortIds(pendingIds);
+          if (newIds.join() !== sortIds(selectedIds).join()) onChange(newIds);
+        }}
+      />
+    ),
+  };
 }
