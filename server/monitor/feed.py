@@ -53,8 +53,9 @@ def select_collections(project: Project, event_ids: list[UUID]) -> Entries:
         "code",
         "analyses",
     )
+    # The second condition keeps the join from scanning every sample set.
     return (
-        Sample.objects.filter(event__in=event_ids)
+        Sample.objects.filter(event__in=event_ids, sample_set__event__in=event_ids)
         .values(
             "sample_set_id",
             *POSITION_FIELD_NAMES,

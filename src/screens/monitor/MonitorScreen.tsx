@@ -91,7 +91,7 @@ export function MonitorScreen({ route }: ScreenProps<'Monitor'>): ReactNode {
       {searchText !== null && (
         <View className="flex-row gap-2">
           <View className="flex-1">
-            <SearchField label={t('monitor.searchHint')} onSearch={setSearchText} />
+            <SearchField label={t('monitor.searchHint')} autoFocus onSearch={setSearchText} />
           </View>
           <Button variant="link" label={t('common.cancel')} onPress={() => setSearchText(null)} />
         </View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Share from 'lucide-react-native/icons/share';
@@ -103,12 +104,16 @@ function PhotoViewer({ album, photo, onSelect }: PhotoViewerProps): ReactNode {
 
 export function PhotoViewerScreen({ route: { params } }: ScreenProps<'PhotoViewer'>): ReactNode {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const [photoId, setPhotoId] = useState(params.photoId);
   const query = useDatabaseQuery(findAlbumOfPhoto, params.photoId);
   const album = query.data;
   const photo = album && (album.photos.find(({ id }) => id === photoId) ?? null);
   if (!album || !photo) {
-    return <FallbackScreen title={t('photos.title')} query={{ ...query, data: photo }} />;
+    // After a deletion, the screen stays mounted while it slides out.
+    return (
+      isFocused && <FallbackScreen title={t('photos.title')} query={{ ...query, data: photo }} />
+    );
   }
   return <PhotoViewer album={album} photo={photo} onSelect={setPhotoId} />;
 }

@@ -1,0 +1,75 @@
+import { collectLocation } from '../support/collection';
+import { createFieldDay, openMonitor } from '../support/monitor';
+import { createOrganization } from '../support/organization';
+import { syncPhones } from '../support/phone';
+import { createSite, planEvent } from '../support/plan';
+import { test } from '../support/previewTest';
+import { createFlaggedWork } from '../support/reviews';
+
+test('live monitor', async ({ openApp }) => {
+  const { owner, tech, plan } = await createFieldDay();
+  const app = await openApp(owner);
+  await openMonitor(app);
+  await app.waitForText('5/30');
+  await collectLocation(tech, plan.event.id, plan.locations[3]!.id);
+  await syncPhones(tech);
+  await app.waitForText('10/30');
+  await app.waitForText('3/6');
+  await app.saveScreenshot('monitor/live');
+  await app.findText('Purge log row').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('monitor/feed');
+  await app.pressControl(/^Change event/);
+  await app.saveScreenshot('monitor/event-picker');
+  await app.pressControl('Close');
+  await app.setOnline(false);
+  await app.waitForText('Not live');
+  await app.saveScreenshot('monitor/offline');
+  await app.pressControl('Search activity');
+  await app.fillField('Location, person or code', 'mw-1');
+  await app.findText('pH 7.00 at MW-3').waitFor({ state: 'detached' });
+  await app.saveScreenshot('monitor/search');
+});
+
+test('monitor and review without work', async ({ openApp }) => {
+  const { owner } = await createOrganization();
+  const name = 'Riverside Bulk Fuel Terminal and Former Manufactured Gas Plant, Operable Unit 2';
+  const site = await createSite(owner, { project: { name } });
+  const app = await openApp(owner);
+  await app.pressControl('Review');
+  await app.waitForText('Nothing to review');
+  await app.saveScreenshot('monitor/review-empty');
+  await app.pressControl('Projects');
+  await app.waitForText(name);
+  await app.setOnline(false);
+  await openMonitor(app);
+  await app.waitForText('This could not be loaded');
+  await app.saveScreenshot('monitor/never-loaded');
+  await app.setOnline(true);
+  await app.waitForText('Nothing to monitor yet');
+  await app.saveScreenshot('monitor/no-events');
+  await planEvent(owner, [], site, { event: { name } });
+  await app.waitForText('0/15');
+  await app.saveScreenshot('monitor/no-work');
+});
+
+test('review list', async ({ openApp }) => {
+  const app = await openApp((await createFlaggedWork()).owner);
+  await app.pressControl('Review');
+  await app.waitForText('Custody gap');
+  await app.saveScreenshot('monitor/review-list');
+  await app.pressControl(/^The lab reported a problem/);
+  await app.waitForText('What to do');
+  await app.saveScreenshot('monitor/review-receipt');
+  await app.pressControl('Back');
+  await app.findText('Field work differs').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('monitor/review-list-end');
+  await app.pressControl(/^Field work differs/);
+  await app.waitForText('Preservative');
+  await app.saveScreenshot('monitor/review-plan');
+  await app.pressControl('Resolve');
+  await app.fillField('Note', 'Chlorinated source, so ascorbic acid is right. Lab told.');
+  await app.saveScreenshot('monitor/review-note');
+  await app.pressControl('Mark as resolved');
+  await app.waitForText(/^Resolved by/);
+  await app.saveScreenshot('monitor/review-resolved');
+});
