@@ -8,7 +8,7 @@ export interface Advertisement {
   rssi: number | null;
 }
 
-export interface CharacteristicAddress {
+interface CharacteristicAddress {
   serviceUuid: string;
   characteristicUuid: string;
 }
