@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import { AppError } from '../../domain/AppError';
 import { useServices } from '../../store/hooks';
@@ -18,10 +19,12 @@ export function useScanHandler(onScan: (text: string) => unknown): ScanHandler {
   const queue = useRef(Promise.resolve());
   const [error, setError] = useState<unknown>(null);
 
+  // A refusal outlasts later scans, because the next bottle may be accepted before it is read.
+  useFocusEffect(useCallback(() => () => setError(null), []));
+
   async function processScan(text: string): Promise<void> {
     try {
       await onScan(text);
-      setError(null);
       haptics.signalSuccess();
     } catch (caughtError) {
       if (!(caughtError instanceof AppError)) console.error(caughtError);

@@ -37,7 +37,7 @@ export const coolers = {
   },
   packing: {
     bottles: 'Bottles',
-    byCodeOnly: 'Not on this phone. Packed by its code.',
+    byCodeOnly: 'Not on this phone yet',
     codeLabel: 'Bottle code',
     emptyMessage: 'Scan each label as it goes in, or select whole samples.',
     emptyTitle: 'This cooler is empty',
@@ -92,7 +92,6 @@ export const coolers = {
     minutes: '{{count}} min left',
   },
   errors: {
-    bottle_already_packed: '{{code}} is already in this cooler.',
     position_required: 'Nothing was changed, because packing records a position. Try again.',
   },
 };

@@ -10,7 +10,7 @@ export const custody = {
   notPacked: 'Not packed',
   note: '“{{note}}”',
   print: 'Print',
-  relinquished: 'Relinquished',
+  relinquished: 'Offered',
   showCooler: 'Show cooler',
   timeRange: '{{start}} to {{end}}',
   timeline: 'Timeline',
@@ -108,7 +108,7 @@ export const custody = {
     qrLabel: 'Hand-over code',
     samePhone: 'Use this phone',
     samePhoneMessage:
-      'The recipient confirms on this phone with an emailed code and their own PIN. It needs a connection, and you stay signed in.',
+      'The recipient confirms here with an emailed code and their own PIN. This needs a connection. You stay signed in.',
     sealHint: 'Hold the seal in the frame',
     show: 'Show hand-over',
     title: 'Hand over',

@@ -26,10 +26,11 @@ section { break-inside: avoid; }
 .title span { margin-left: 6pt; font-size: 7.5pt; font-weight: normal; }
 .samples td:first-child { width: 100%; }
 .samples td:nth-child(n + 4) { text-align: center; vertical-align: middle; font-weight: bold; }
-.analysis { height: 112pt; margin: auto; writing-mode: vertical-rl; transform: rotate(180deg); overflow-wrap: anywhere; }
+.analysis { height: 92pt; margin: auto; writing-mode: vertical-rl; transform: rotate(180deg); overflow-wrap: anywhere; }
 .analysis .muted { font-size: 6.5pt; font-weight: normal; }
 .bottle { display: inline-block; margin-right: 3pt; font-size: 7pt; }
 .transfers td { width: 25%; height: 30pt; }
+.events { break-before: page; }
 .events td { padding: 2pt 4pt; font-size: 7pt; }
 .events td:nth-child(-n + 2) { white-space: nowrap; }
 .events td:nth-child(4) { width: 122pt; }

@@ -17,7 +17,7 @@ import { isSourceHidden } from './blinding';
 import { renderTableTitle } from './formatting';
 
 /** Further analyses continue in another table. */
-const MAX_COLUMN_COUNT = 7;
+const MAX_COLUMN_COUNT = 9;
 
 interface AnalysisRequest {
   analysis: string;

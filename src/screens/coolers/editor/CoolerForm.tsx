@@ -7,6 +7,7 @@ import * as z from 'zod/mini';
 import { Button } from '../../../components/buttons/Button';
 import { FormTextField } from '../../../components/fields/FormFields';
 import { SelectField } from '../../../components/fields/SelectField';
+import { FallbackScreen } from '../../../components/navigation/FallbackScreen';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard';
@@ -38,7 +39,7 @@ export function CoolerForm<Result>({
   children,
 }: CoolerFormProps<Result>): ReactNode {
   const { t } = useTranslation();
-  const labs = useDatabaseQuery(listLabs).data;
+  const query = useDatabaseQuery(listLabs);
   const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(coolerSchema),
     values,
@@ -53,6 +54,8 @@ export function CoolerForm<Result>({
       onSaved(result);
     }),
   );
+  const labs = query.data;
+  if (!labs) return <FallbackScreen title={title} query={query} />;
   return (
     <Screen
       header={<Header title={title} />}
@@ -70,10 +73,10 @@ export function CoolerForm<Result>({
       <FormTextField control={control} name="name" label={t('coolers.name')} />
       <SelectField
         label={t('coolers.lab')}
-        options={labs?.map((lab) => ({ value: lab.id, label: lab.name })) ?? []}
+        options={labs.map((lab) => ({ value: lab.id, label: lab.name }))}
         value={field.value}
         onChange={field.onChange}
-        hint={labs?.length === 0 ? t('coolers.noLabs') : undefined}
+        hint={labs.length === 0 ? t('coolers.noLabs') : undefined}
         error={fieldState.error && t('errors.lab_required')}
       />
       {guard.dialog}

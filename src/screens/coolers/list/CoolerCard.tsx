@@ -43,6 +43,9 @@ function CoolerChips({ overview }: CoolerCardProps): ReactNode {
     hasCustodyGap && (
       <Chip key="gap" tone="danger" icon={TriangleAlert} label={t('coolers.custodyGap')} />
     ),
+    receipt && (!receipt.details.isSealIntact || receipt.details.rejectedSamples.length > 0) && (
+      <Chip key="exceptions" tone="warning" icon={TriangleAlert} label={t('custody.exceptions')} />
+    ),
     deadline && !receipt && <HoldTimeChip key="deadline" deadline={deadline} showsAnalysis />,
     dayCounts.length > 0 && (
       <Chip key="turnaround" tone="brand" label={describeTurnaround(Math.min(...dayCounts))} />

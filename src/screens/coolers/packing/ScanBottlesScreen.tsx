@@ -14,7 +14,6 @@ import { Scanner } from '../../../components/scanner/Scanner';
 import { CodeEntryButton } from '../../../components/scanner/CodeEntryButton';
 import { AppText } from '../../../components/text/AppText';
 import { findCoolerContents } from '../../../database/custodyCoolers';
-import { AppError } from '../../../domain/AppError';
 import { joinDetails } from '../../../domain/text';
 import { useAsyncAction } from '../../../store/useAsyncAction';
 import { useDatabaseQuery } from '../../../store/useQuery';
@@ -26,15 +25,15 @@ export function ScanBottlesScreen({ navigation, route }: ScreenProps<'ScanBottle
   const { coolerId } = route.params;
   const query = useDatabaseQuery(findCoolerContents, coolerId);
   const { gate, packCodes, unpackCodes } = usePacking(coolerId);
-  const undo = useAsyncAction(unpackCodes);
   const [scannedCodes, setScannedCodes] = useState<string[]>([]);
+  const undo = useAsyncAction(async (undoneCodes: string[]) => {
+    await unpackCodes(undoneCodes);
+    setScannedCodes((codes) => codes.filter((code) => !undoneCodes.includes(code)));
+  });
 
   async function packCode(code: string): Promise<void> {
-    const newCodes = await packCodes([code]);
-    if (newCodes.length === 0) {
-      throw new AppError('bottle_already_packed', `${code} is in cooler ${coolerId}.`, { code });
-    }
-    setScannedCodes((codes) => [...new Set([...newCodes, ...codes])]);
+    await packCodes([code]);
+    setScannedCodes((codes) => (codes.includes(code) ? codes : [code, ...codes]));
   }
 
   const title = t('coolers.packing.scan');

@@ -9,7 +9,6 @@ import { useWorkspace } from '../../../store/hooks';
 
 export interface Packing {
   gate: PositionGate;
-  /** Returns the codes that were not in the cooler before. */
   packCodes(codes: string[]): Promise<string[]>;
   unpackCodes(codes: string[]): Promise<string[]>;
 }

@@ -1,10 +1,13 @@
+import { useRoute } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import type { Confirmation } from '../../../commands/custody/recipientEvents';
+import { Button } from '../../../components/buttons/Button';
 import { PinPad } from '../../../components/fields/PinPad';
 import { ScreenFrame } from '../../../components/navigation/ScreenFrame';
+import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
 import type { PositionGate } from '../../../components/position/usePositionGate';
 import { useServices } from '../../../store/hooks';
 import { Checklist, type ChecklistStep } from './Checklist';
@@ -21,6 +24,8 @@ interface PinStepProps {
 export function PinStep({ header, steps, message, gate, onConfirm }: PinStepProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const { navigate } = useAppNavigation();
+  const isOwnPin = useRoute().name !== 'SamePhone';
   const scrollView = useRef<ScrollView>(null);
 
   async function submitPin(pin: string): Promise<void> {
@@ -40,6 +45,9 @@ export function PinStep({ header, steps, message, gate, onConfirm }: PinStepProp
       >
         <Checklist steps={steps} />
         <PinPad title={t('custody.handOver.pinTitle')} message={message} onSubmit={submitPin} />
+        {isOwnPin && (
+          <Button variant="link" label={t('auth.forgotPin')} onPress={() => navigate('ResetPin')} />
+        )}
       </ScrollView>
       {gate.prompt}
     </ScreenFrame>
