@@ -18,7 +18,7 @@ from custody.chain.verification import (
     get_verification_result,
     select_finding,
 )
-from custody.models import Cooler, CustodyEvent
+from custody.models import Cooler, CustodyEvent, VerificationResult
 from fieldwork.models import Sample
 from sync.reconciliation import run_rules
 

@@ -11,7 +11,7 @@ from custody.models import Cooler, CustodyEvent, CustodyEventType, SubjectType
 
 
 def get_changed_cooler(work: UnitOfWork, cooler_id: UUID) -> Cooler:
-    """Logs the cooler as changed: the rules derive it again, and a pull replaces the author's copy."""
+    """Logs the cooler as changed: the rules derive it again, and the next pull redelivers it."""
     cooler = work.get_record(Cooler, cooler_id)
     work.update_record(cooler)
     return cooler

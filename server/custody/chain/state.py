@@ -60,7 +60,7 @@ def derive_cooler_state(events: list[CustodyEvent]) -> CoolerState:
 def has_custody_gap(
     state: CoolerState, events: list[CustodyEvent], offers: list[TransferOffer]
 ) -> bool:
-    """A receipt needs an offer to its lab: an accepted one, or the custodian's for the scanned seal."""
+    """A receipt needs an offer to its lab: one accepted, or the custodian's with a seal scan."""
     if state.receipt is None:
         return False
     details = state.receipt.details

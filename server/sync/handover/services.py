@@ -71,7 +71,7 @@ def store_event(recipient: User, offer: TransferOffer, action: str, event: dict[
 
 
 def is_repeat(recipient: User, offer: TransferOffer, conflict_code: str, **conditions: Any) -> bool:
-    """After a lost reply, the recipient's own event already exists. Another user's is a conflict."""
+    """After a lost reply, the recipient's own event exists. Another user's is a conflict."""
     events = CustodyEvent.objects.filter(subject_id=offer.cooler_id, **conditions)
     author_ids = set(events.values_list("to_user_id", flat=True))
     if author_ids and recipient.id not in author_ids:
