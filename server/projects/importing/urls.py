@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from projects.importing.views import ImportPreviewView, ImportView
+
+urlpatterns = [
+    path("projects/<uuid:project_id>/location-import", ImportView.as_view()),
+    path("projects/<uuid:project_id>/location-import/preview", ImportPreviewView.as_view()),
+]

@@ -1,4 +1,101 @@
 export const imports = {
-  actions: {},
-  errors: {},
+  title: 'Import locations',
+  introTitle: 'Use the surveyor’s file',
+  introMessage:
+    'Choose an Excel, CSV, GeoJSON, KML, KMZ or GPX file with names, latitudes and longitudes. You check it before anything is saved.',
+  introNote:
+    'A name that is already in the project updates that location. Lines and polygons become the site outline. Up to 10 MB and 10,000 rows.',
+  offline: 'You are offline. Importing a file needs a connection.',
+  chooseFile: 'Choose file',
+  otherFile: 'Choose another file',
+  confirm_one: 'Import {{count}} location',
+  confirm_other: 'Import {{count}} locations',
+  confirmOutline: 'Import outline',
+  nothingToImport: 'Nothing to import',
+  outlineFound: 'The lines and polygons in this file become the site outline.',
+  outlineReplaced: 'The lines and polygons in this file replace the current site outline.',
+  locationsTab: 'Ready ({{total}})',
+  problemsTab: 'Problems ({{total}})',
+  noLocations: 'No location can be read from this file yet.',
+  noProblems: 'Every row can be used.',
+  noPosition: 'No position',
+  includeUnlocated: 'Also import rows without coordinates',
+  lengthUnit: 'Lengths without a unit in this file are in',
+  unit: { ft: 'Feet', m: 'Meters' },
+  unitHint: 'Casing diameters are then in inches or millimeters.',
+  depth: 'depth {{depth}} {{unit}}',
+  columns: 'Columns',
+  changeColumns: 'Change columns',
+  chooseColumns: 'Choose the name, latitude and longitude columns.',
+  columnNumber: 'Column {{number}}',
+  noColumn: 'Not imported',
+  apply: 'Apply',
+  sheet: 'Sheet',
+  separator: 'Separator',
+  separatedBy: '{{separator}}-separated',
+  separators: { comma: 'Comma', semicolon: 'Semicolon', tab: 'Tab', pipe: 'Bar', space: 'Space' },
+  line: 'Line {{line}}',
+  feature: 'Feature {{line}}',
+  skipped: 'Not imported',
+  omitted: 'Left out: {{field}}',
+  doneTitle: 'Import finished',
+  doneMessage: '{{newCount}} added, {{updatedCount}} updated.',
+  change: { new: 'New', updated: 'Update', unchanged: 'No change' },
+  field: {
+    name: 'Name',
+    lat: 'Latitude',
+    lon: 'Longitude',
+    type: 'Type',
+    notes: 'Notes',
+    casingElevation: 'Top of casing elevation',
+    casingDiameter: 'Casing diameter',
+    wellDepth: 'Well depth',
+    screenTop: 'Screen top',
+    screenBottom: 'Screen bottom',
+    groundElevation: 'Ground elevation',
+  },
+  problem: {
+    ambiguous_number:
+      '“{{value}}” could mean thousands or decimals. Write it without a thousands separator, with the same decimal mark as the latitude.',
+    ambiguous_unit:
+      '“{{value}}” has no unit, and the file uses another unit than the project. Choose feet or meters above.',
+    commented_row: '“{{value}}” starts with #, which marks a comment. Remove the # to import it.',
+    duplicate_name: '{{value}} already has this name. Rename one of them.',
+    extra_cells:
+      '“{{value}}” lies beyond the last column, so values may have shifted. Put quotes around values that contain the separator.',
+    invalid_coordinate: '“{{value}}” is not a coordinate. Write degrees, such as 44.76312.',
+    invalid_geometry:
+      'Its shape cannot be read. Give it one point, or lines or polygons, in degrees.',
+    invalid_number: '“{{value}}” is not a length. Write one number, such as 25.5 or 25.5 ft.',
+    missing_columns: 'The name, latitude and longitude were not all found. Choose them in Columns.',
+    missing_coordinates: 'It has no coordinates. Add a latitude and a longitude.',
+    missing_name: 'It has no name. Add one, or choose another name column.',
+    name_is_date:
+      'The spreadsheet turned the name into the date {{value}}. Format the cell as text and type the name again.',
+    negative_length: '“{{value}}” is negative. Write depths and diameters as positive numbers.',
+    out_of_range:
+      '{{value}} is not a place on Earth. Check that latitude and longitude are not swapped.',
+    outline_too_large: 'The outline would have more than 10,000 points. Simplify this shape.',
+    projected_coordinates:
+      '{{value}} are projected coordinates, such as UTM or State Plane. Ask the surveyor for latitude and longitude in WGS 84.',
+    screen_elevation:
+      '“{{value}}” is an elevation, and the row has no ground elevation above it. Add one, or give the screen as depths.',
+    screen_order:
+      'The screen {{value}} ends above its top, so both values are left out. Give depths, or add “elevation” to both headers.',
+    text_too_long: '“{{value}}…” is too long. A name takes 120 characters, and notes take 2,000.',
+    unclosed_quote:
+      'A quotation mark in “{{value}}” is never closed, so the rest of the file cannot be read. Close or remove it.',
+    unsupported_datum: '“{{value}}” positions can be 100 m from GPS. Convert them to WGS 84.',
+  },
+  errors: {
+    import_empty: 'This file has no locations in it. Choose another file.',
+    import_old_workbook:
+      'This is an old or password-protected Excel file. Save it as .xlsx, without a password.',
+    import_too_complex: 'This file holds too much to read. Save just the locations in a new file.',
+    import_too_large: 'This file is larger than 10 MB. Split it into smaller files.',
+    import_too_many_rows: 'This file has more than 10,000 rows. Split it into smaller files.',
+    import_unknown_encoding: 'The text in this file cannot be read. Save it as CSV UTF-8 or .xlsx.',
+    import_unreadable:
+      'This file is damaged, or it is not Excel, CSV, GeoJSON, KML, KMZ or GPX. Save it again in one of these formats.',
+  },
 };
