@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from reports.views import ExportView
+
+urlpatterns = [path("projects/<uuid:project_id>/export", ExportView.as_view())]

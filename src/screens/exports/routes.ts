@@ -1,5 +1,6 @@
 import type { Flow } from '../../components/navigation/types';
+import { ExportScreen } from './ExportScreen';
 
 export type ExportsParams = { Export: { projectId: string; eventId?: string } };
 
-export const exportsFlow: Flow<object> = { screens: {} };
+export const exportsFlow: Flow<ExportsParams> = { screens: { Export: ExportScreen } };
