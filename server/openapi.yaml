@@ -911,10 +911,10 @@ paths:
         name: separator
         schema:
           enum:
-          - comma
-          - semicolon
           - tab
+          - semicolon
           - pipe
+          - comma
           - space
           type: string
           minLength: 1
@@ -1039,10 +1039,10 @@ paths:
         name: separator
         schema:
           enum:
-          - comma
-          - semicolon
           - tab
+          - semicolon
           - pipe
+          - comma
           - space
           type: string
           minLength: 1
@@ -3163,6 +3163,14 @@ components:
           - ft
           - m
           type: string
+        previousShortCode:
+          description: Sent only after a restore. It is empty when the phone never
+            pulled the code.
+          oneOf:
+          - type: string
+            pattern: ^P[0-9]{1,7}$
+          - type: string
+            maxLength: 0
       required:
       - client
       - id
@@ -3761,10 +3769,10 @@ components:
           type: boolean
         separator:
           enum:
-          - comma
-          - semicolon
           - tab
+          - semicolon
           - pipe
+          - comma
           - space
           - null
           type: string
@@ -5457,6 +5465,9 @@ components:
           format: uuid
         cursor:
           type: string
+        serverTime:
+          type: string
+          format: date-time
         hasMore:
           type: boolean
         rows:
@@ -5479,6 +5490,7 @@ components:
       - epoch
       - hasMore
       - rows
+      - serverTime
       - tombstones
     PulledRows:
       type: object
