@@ -157,7 +157,7 @@ export const analysisSelectionSchema = z
 
 export type LocationInput = z.input<typeof locationSchema>;
 export type EventInput = z.input<typeof eventSchema>;
-export type LineInput = z.input<typeof lineSchema>;
+type LineInput = z.input<typeof lineSchema>;
 export type BottleInput = Pick<LineInput, keyof typeof bottleShape>;
 export type TargetInput = Pick<LineInput, keyof typeof targetShape>;
 
