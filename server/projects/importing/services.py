@@ -1,4 +1,6 @@
+from itertools import count
 from typing import Any
+from uuid import UUID, uuid5
 
 from django.db import transaction
 
@@ -12,9 +14,17 @@ from projects.records import LOCATION_FORM_FIELD_NAMES
 from projects.short_codes import derive_short_code
 
 
+def derive_location_id(project: Project, name: str, taken_ids: set[UUID]) -> UUID:
+    """An import has no outbox item, so after a restore, repeating it must give the same ids."""
+    ids = (uuid5(project.id, f"location:{index}:{get_name_key(name)}") for index in count())
+    return next(location_id for location_id in ids if location_id not in taken_ids)
+
+
 def merge_locations(project: Project, parsed_file: ParsedFile) -> list[tuple[Location, str]]:
     """Returns each row's unsaved location, and whether it is `new`, `updated` or `unchanged`."""
-    stored_locations = Location.objects.filter(project=project, is_deleted=False).order_by("id")
+    all_locations = Location.objects.filter(project=project).order_by("id")
+    taken_ids = {location.id for location in all_locations}
+    stored_locations = [location for location in all_locations if not location.is_deleted]
     location_by_key = {get_name_key(location.name): location for location in stored_locations}
     taken_codes = {location.short_code for location in stored_locations}
     results = []
@@ -24,6 +34,7 @@ def merge_locations(project: Project, parsed_file: ParsedFile) -> list[tuple[Loc
             code = derive_short_code(values["name"], taken_codes)
             taken_codes.add(code)
             location = Location(org_id=project.org_id, project=project, short_code=code, **values)
+            location.id = derive_location_id(project, location.name, taken_ids)
             results.append((location, "new"))
             continue
         changed_names = [

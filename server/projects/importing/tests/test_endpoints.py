@@ -42,6 +42,21 @@ def test_importing_again_keeps_what_the_file_lacks(post_file):
     assert values == ("SB-1", 3.5, "soil_boring", 25, "Gate")
 
 
+def test_importing_again_after_a_restore_gives_the_same_ids(post_file):
+    post_file(CLEAN_CSV)
+    expected_ids = set(Location.objects.values_list("id"))
+    Location.objects.all().delete()
+    post_file(CLEAN_CSV)
+    assert set(Location.objects.values_list("id")) == expected_ids
+
+
+def test_a_deleted_location_is_imported_as_a_new_one(post_file):
+    post_file(CLEAN_CSV)
+    Location.objects.update(is_deleted=True)
+    post_file(CLEAN_CSV)
+    assert (Location.objects.count(), Location.objects.filter(is_deleted=False).count()) == (4, 2)
+
+
 def test_rows_without_coordinates_are_imported_on_request(post_file):
     assert post_file(f"{CLEAN_CSV}MW-9,,", "?includesUnlocated=true").json()["newCount"] == 3
 
