@@ -104,3 +104,12 @@ test("a printed seal holds the seal's QR text, and its print reaches the manager
   });
   expect(tech.services.labelPrinter.listQrTexts()).toEqual([qrText]);
 });
+
+test('a removed printer leaves the list', async () => {
+  const { tech } = await startFieldDay();
+  await saveTestPrinter(tech);
+  const [app] = await renderApps(tech);
+  for (const name of [/^Printer ready/, 'Edit Truck printer', 'Remove printer', 'Remove'])
+    await app.pressControl(name);
+  expect(await app.findByText('No printer yet')).toBeVisible();
+});

@@ -85,6 +85,7 @@ test('printers', async ({ openApp }) => {
   for (const name of ['Remove', 'Print a test label on Truck printer'])
     await app.pressControl(name);
   await app.waitForText('The printer cannot be reached');
+  await app.findText('192.168.1.51').waitFor({ state: 'detached' });
   await app.saveScreenshot('printing/printers-unreachable');
   await app.pressControl('Back');
   await app.waitForText('Printer not ready');

@@ -5,7 +5,7 @@ export const QR_ERROR_CORRECTION = 'M';
 export const QR_QUIET_MODULE_COUNT = 4;
 
 /** The dark modules of a symbol as an SVG path, in which one module is one unit. */
-export interface BarcodeShape {
+interface BarcodeShape {
   moduleCount: number;
   path: string;
 }

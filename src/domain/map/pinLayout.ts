@@ -11,7 +11,7 @@ export interface MapPin {
   status?: PinStatus;
 }
 
-export type LocatedPin = MapPin & Coordinates;
+type LocatedPin = MapPin & Coordinates;
 
 export type NamePlacement = 'below' | 'above' | 'hidden';
 

@@ -8,8 +8,9 @@ import { AppText } from '../../components/text/AppText';
 import { colors } from '../../constants/theme';
 import { createCode128Shape, QR_ERROR_CORRECTION } from '../../domain/labels/barcodes';
 import type { LabelContent } from '../../domain/labels/content';
-import { joinDetails } from '../../domain/text';
+import { fitText } from '../../domain/labels/textFitting';
 
+const MAX_ROW_WIDTH_EM = 22;
 const QR_SIZES = { bottle: 80, seal: 136 };
 
 function Barcode({ code }: { code: string }): ReactNode {
@@ -29,7 +30,7 @@ export const LabelPreview = memo(function LabelPreview({
 }): ReactNode {
   const { t } = useTranslation();
   const { kind, code, qrText } = label;
-  const lines = label.rows.map((parts) => joinDetails(...parts));
+  const lines = label.rows.flatMap((parts) => fitText(parts, MAX_ROW_WIDTH_EM, 1));
   return (
     <View
       accessible
@@ -48,7 +49,6 @@ export const LabelPreview = memo(function LabelPreview({
               key={index}
               variant={index === 0 || index === lines.length - 1 ? 'captionStrong' : 'caption'}
               allowFontScaling={false}
-              numberOfLines={2}
               style={{ fontSize: kind === 'seal' ? 12 : 13, lineHeight: 19 }}
             >
               {line}

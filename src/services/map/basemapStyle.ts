@@ -1,5 +1,7 @@
 import { Asset } from 'expo-asset';
 
+import archiveModuleId from '../../../assets/basemap/basemap.pmtiles';
+import glyphModuleId from '../../../assets/basemap/glyphs/NotoSansRegular/0-255.pbf';
 import style from '../../../assets/basemap/style.json';
 import type { FileStore } from '../files/Files';
 
@@ -15,8 +17,8 @@ export const BLANK_STYLE = JSON.stringify({ version: style.version, sources: {},
 /** Returns the style as JSON. Its file URIs are valid only until the app restarts. */
 export async function loadBasemapStyle(files: FileStore): Promise<string> {
   const [archiveUri, glyphUri] = await Promise.all([
-    resolveAssetUri(require('../../../assets/basemap/basemap.pmtiles')),
-    resolveAssetUri(require('../../../assets/basemap/glyphs/NotoSansRegular/0-255.pbf')),
+    resolveAssetUri(archiveModuleId),
+    resolveAssetUri(glyphModuleId),
   ]);
   // Android renames assets, and MapLibre finds a glyph file by its font and range.
   const glyphDirectory = files.getCacheUri('glyphs');

@@ -2,7 +2,7 @@ import type { PrinterAddress } from '../../domain/labels/printers';
 
 export const PRINTER_TIMEOUT_MS = 5000;
 
-export interface PrinterConnection {
+interface PrinterConnection {
   /** Waits for the connection, then writes. Rejects when it is refused or lost. */
   writeText(text: string): Promise<void>;
   close(): void;
