@@ -17,6 +17,11 @@ interface UploadRequest extends Record<string, unknown> {
   bodySerializer(): Bytes;
 }
 
+/** Column indexes do not carry over to another sheet or separator. */
+export function omitColumns({ lengthUnit, includesUnlocated }: ImportOptions): ImportOptions {
+  return { lengthUnit, includesUnlocated };
+}
+
 export function buildUploadRequest(projectId: string, file: LocationFile): UploadRequest {
   return {
     params: { path: { project_id: projectId }, query: file.options },

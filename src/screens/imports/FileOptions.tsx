@@ -1,16 +1,14 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportOptions } from '../../commands/imports/locationFile';
+import { type ImportOptions, omitColumns } from '../../commands/imports/locationFile';
 import type { ImportPreview } from '../../commands/imports/previewLocations';
 import { Disc } from '../../components/cards/Disc';
 import { RowCard } from '../../components/cards/Row';
 import { ChoiceField } from '../../components/fields/ChoiceField';
-import { SelectField } from '../../components/fields/SelectField';
 import type { Project } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
-import { ColumnsSheet } from './ColumnsSheet';
 
 const LENGTH_UNITS = ['ft', 'm'] as const;
 
@@ -19,12 +17,18 @@ interface FileOptionsProps {
   preview: ImportPreview;
   options: ImportOptions;
   onChange(options: ImportOptions): void;
+  onEditColumns(): void;
 }
 
 /** What the server detected in the file, with the controls that correct it. */
-export function FileOptions({ project, preview, options, onChange }: FileOptionsProps): ReactNode {
+export function FileOptions({
+  project,
+  preview,
+  options,
+  onChange,
+  onEditColumns,
+}: FileOptionsProps): ReactNode {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { mapping, separator, columns, problems, sheetNames } = preview;
   const needsColumns = problems.some(({ code }) => code === 'missing_columns');
   const needsUnit = problems.some(({ code }) => code === 'ambiguous_unit');
@@ -35,25 +39,15 @@ export function FileOptions({ project, preview, options, onChange }: FileOptions
     separator && t('imports.separatedBy', { separator: t(`imports.separators.${separator}`) }),
     headers.join(', '),
   );
-  // Column indexes do not carry over to another sheet or separator.
-  const baseOptions = {
-    lengthUnit: options.lengthUnit,
-    includesUnlocated: options.includesUnlocated,
-  };
-
-  function applyOptions(newOptions: ImportOptions): void {
-    setIsSheetOpen(false);
-    onChange(newOptions);
-  }
 
   return (
     <>
       {sheetNames.length > 1 && (
-        <SelectField
+        <ChoiceField
           label={t('imports.sheet')}
           options={sheetNames.map((label, index) => ({ value: String(index), label }))}
           value={String(preview.sheetIndex)}
-          onChange={(value) => onChange({ ...baseOptions, sheetIndex: Number(value) })}
+          onChange={(value) => onChange({ ...omitColumns(options), sheetIndex: Number(value) })}
         />
       )}
       <RowCard
@@ -62,7 +56,7 @@ export function FileOptions({ project, preview, options, onChange }: FileOptions
         leading={<Disc icon={Columns3} tone="brand" />}
         isHighlighted={needsColumns}
         accessibilityLabel={t('imports.changeColumns')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={onEditColumns}
       />
       {(preview.hasUnlabeledLengths || needsUnit || options.lengthUnit) && (
         <ChoiceField
@@ -71,14 +65,6 @@ export function FileOptions({ project, preview, options, onChange }: FileOptions
           options={LENGTH_UNITS.map((value) => ({ value, label: t(`imports.unit.${value}`) }))}
           value={options.lengthUnit ?? (needsUnit ? null : project.lengthUnit)}
           onChange={(lengthUnit) => onChange({ ...options, lengthUnit })}
-        />
-      )}
-      {isSheetOpen && (
-        <ColumnsSheet
-          preview={preview}
-          onSeparatorChange={(value) => applyOptions({ ...baseOptions, separator: value })}
-          onApply={(newMapping) => applyOptions({ ...options, ...newMapping })}
-          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/buttons/Button';
@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../components/navigation/types';
 import { findRecord } from '../../database/records';
 import { useAppSelector } from '../../store/hooks';
 import { useDatabaseQuery } from '../../store/useQuery';
+import { ColumnsSheet } from './ColumnsSheet';
 import { PreviewList } from './PreviewList';
 import { useLocationImport } from './useLocationImport';
 
@@ -28,6 +29,7 @@ export function ImportLocationsScreen({
   const query = useDatabaseQuery(findRecord<'projects'>, 'projects', projectId);
   const { draft, result, action, chooseFile, changeOptions, confirmImport } =
     useLocationImport(projectId);
+  const [isEditingColumns, setIsEditingColumns] = useState(false);
   const project = query.data;
   const title = t('imports.title');
   if (!project) return <FallbackScreen title={title} query={query} />;
@@ -79,30 +81,41 @@ export function ImportLocationsScreen({
   const hasOutline = preview.outline.length > 0;
   const emptyLabel = t(hasOutline ? 'imports.confirmOutline' : 'imports.nothingToImport');
   return (
-    <PreviewList
-      header={
-        <Header
-          title={title}
-          subtitle={file.name}
-          action={
-            <IconButton icon={FolderOpen} label={t('imports.otherFile')} onPress={chooseFile} />
-          }
+    <>
+      <PreviewList
+        header={
+          <Header
+            title={title}
+            subtitle={file.name}
+            action={
+              <IconButton icon={FolderOpen} label={t('imports.otherFile')} onPress={chooseFile} />
+            }
+          />
+        }
+        project={project}
+        preview={preview}
+        options={file.options}
+        onChange={changeOptions}
+        onEditColumns={() => setIsEditingColumns(true)}
+        actions={[action]}
+        footer={
+          <Button
+            label={count > 0 ? t('imports.confirm', { count }) : emptyLabel}
+            isWide
+            isBusy={action.isRunning}
+            isDisabled={count === 0 && !hasOutline}
+            onPress={confirmImport}
+          />
+        }
+      />
+      {isEditingColumns && (
+        <ColumnsSheet
+          preview={preview}
+          options={file.options}
+          onChange={changeOptions}
+          onClose={() => setIsEditingColumns(false)}
         />
-      }
-      project={project}
-      preview={preview}
-      options={file.options}
-      onChange={changeOptions}
-      actions={[action]}
-      footer={
-        <Button
-          label={count > 0 ? t('imports.confirm', { count }) : emptyLabel}
-          isWide
-          isBusy={action.isRunning}
-          isDisabled={count === 0 && !hasOutline}
-          onPress={confirmImport}
-        />
-      }
-    />
+      )}
+    </>
   );
 }

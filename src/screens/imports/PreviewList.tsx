@@ -23,6 +23,7 @@ interface PreviewListProps extends ScreenFrameProps {
   preview: ImportPreview;
   options: ImportOptions;
   onChange(options: ImportOptions): Promise<void>;
+  onEditColumns(): void;
 }
 
 export function PreviewList({
@@ -30,6 +31,7 @@ export function PreviewList({
   preview,
   options,
   onChange,
+  onEditColumns,
   ...frameProps
 }: PreviewListProps): ReactNode {
   const { t } = useTranslation();
@@ -81,7 +83,13 @@ export function PreviewList({
           )}
         />
       )}
-      <FileOptions project={project} preview={preview} options={options} onChange={onChange} />
+      <FileOptions
+        project={project}
+        preview={preview}
+        options={options}
+        onChange={onChange}
+        onEditColumns={onEditColumns}
+      />
       <PillToggle
         options={TABS.map((value) => ({
           value,
