@@ -40,7 +40,7 @@ export const printing = {
     noPreservative: 'No preservative',
     sealDestination: 'To {{lab}}',
     sealedBy: 'Sealed by {{name}}',
-    sealHint: 'Do not open. Scan to see the contents.',
+    sealHint: 'To be opened only by the lab',
     sealTitle: 'CUSTODY SEAL',
     testHint: 'Both codes should be whole',
     testTitle: 'Vialtrail test label',
