@@ -80,14 +80,7 @@ test(
     screen.unmount();
     [app] = await renderApps(tech);
     await sampleWells(app, tech, locations.slice(6));
-    await pressControls(
-      app,
-      /^MW-12-\d{8}$/,
-      /^P1-MW12-.*Nitrate/,
-      'Void bottle',
-      'Broken',
-      'Void bottle',
-    );
+    await pressControls(app, /^MW-12-\d{8}$/, /^Nitrate/, 'Void bottle', 'Broken', 'Void bottle');
     await app.findByText('Voided: Broken');
     await pressControls(app, 'Back', 'Collect all (1)', 'Collect 1 bottle', 'Print label');
     await pressControls(app, 'Back to the list', 'More actions', 'Finish event');

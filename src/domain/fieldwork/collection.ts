@@ -5,7 +5,7 @@ import { type Material, pickMaterial } from './sampleSets';
 
 const MAX_BOTTLES_PER_COLLECTION = 500;
 
-export type BottleValues = Pick<
+type BottleValues = Pick<
   Sample,
   'bottleType' | 'preservative' | 'analyses' | 'holdTimeHours' | 'requiresCooling'
 >;

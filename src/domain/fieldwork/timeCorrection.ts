@@ -14,10 +14,10 @@ export interface TimeCorrection {
   reason: string;
 }
 
-export type TimeCorrectionInput = Record<'date' | 'clockTime' | 'reason', string>;
+type TimeCorrectionInput = Record<'date' | 'clockTime' | 'reason', string>;
 
 /** Reads `9:45` or `0945` on `date`. Returns null for a time that `timeZone` skips or lacks. */
-export function parseClockTime(date: string, text: string, timeZone: string): Date | null {
+function parseClockTime(date: string, text: string, timeZone: string): Date | null {
   const [, hours, minutes] = CLOCK_TIME_PATTERN.exec(text.trim()) ?? [];
   if (hours === undefined) return null;
   const [year = 0, month = 0, day = 0] = date.split('-').map(Number);
