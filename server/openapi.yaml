@@ -3839,6 +3839,7 @@ components:
           - projected_coordinates
           - screen_elevation
           - screen_order
+          - summary_row
           - text_too_long
           - unclosed_quote
           - unsupported_datum
