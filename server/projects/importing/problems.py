@@ -28,6 +28,7 @@ class ProblemCode(models.TextChoices):
     PROJECTED_COORDINATES = "projected_coordinates", "Convert projected coordinates to WGS 84."
     SCREEN_ELEVATION = "screen_elevation", "Give the screen as depths, or add a ground elevation."
     SCREEN_ORDER = "screen_order", "The screen's top is below its bottom; give both as depths."
+    SUMMARY_ROW = "summary_row", "The row is a total; rename it if it is a location."
     TEXT_TOO_LONG = "text_too_long", "Shorten the text."
     UNCLOSED_QUOTE = "unclosed_quote", "Close the quotation mark."
     UNSUPPORTED_DATUM = "unsupported_datum", "Convert NAD 27 coordinates to WGS 84."

@@ -24,6 +24,7 @@ TYPE_PATTERNS = {
 DATE_CELL_PATTERN = re.compile(r"\d{4}-\d\d-\d\d \d\d:\d\d:\d\d")
 # A local grid's small values would pass for degrees.
 GRID_HEADER_PATTERN = re.compile(r"northing|^y[\W_]+(ft|feet|m)\b", re.I)
+SUMMARY_NAME_PATTERN = re.compile(r"((grand |sub)?totals?|sum|average|mean):?", re.I)
 NAD27_PATTERN = re.compile(r"nad\W?(19)?27", re.I)
 
 Values = dict[str, Any]
@@ -56,6 +57,8 @@ class RowReader:
             raise CellError(ProblemCode.TEXT_TOO_LONG, name)
         if DATE_CELL_PATTERN.fullmatch(name):
             raise CellError(ProblemCode.NAME_IS_DATE, name[:10])
+        if SUMMARY_NAME_PATTERN.fullmatch(name):
+            raise CellError(ProblemCode.SUMMARY_ROW, name)
         return name
 
     def read_position(self, row: Row) -> dict[str, float]:

@@ -7,7 +7,7 @@ from dataclasses import dataclass, field
 from itertools import islice
 from typing import Any, NamedTuple
 
-from projects.importing.columns import guess_columns
+from projects.importing.columns import find_header_unit, guess_columns
 from projects.importing.problems import FileError, Problem
 
 MAX_ROW_COUNT = 10_000
@@ -16,6 +16,7 @@ MAX_COLUMN_COUNT = 200
 MAX_PREAMBLE_ROW_COUNT = 200
 # Control characters, zero-width characters and lone surrogates.
 INVISIBLE_PATTERN = re.compile("[\x00-\x08\x0b-\x1f\x7f\u200b\u200e\u200f\ufeff\ud800-\udfff]")
+DATUM_PATTERN = re.compile(r"(wgs|nad|navd|ngvd) ?\d+", re.I)
 
 
 class Row(NamedTuple):
@@ -63,6 +64,15 @@ def score_table(rows: Iterable[Row]) -> tuple[int, bool, int]:
     return max(map(score_header, islice(rows, MAX_PREAMBLE_ROW_COUNT)), default=(0, False, 0))
 
 
+def is_unit_row(row: Row) -> bool:
+    """True for a row without a name or a number that states a length unit."""
+    return (
+        bool(re.fullmatch(r"|-+|units?|[(\[].*", row.cells[0], re.I))
+        and not any(re.search(r"\d", DATUM_PATTERN.sub("", cell)) for cell in row.cells)
+        and any(map(find_header_unit, row.cells))
+    )
+
+
 def build_table(source_rows: Iterable[Row]) -> Table:
     """Splits non-empty rows at their header. Without one, the header names are empty."""
     rows = list(islice(source_rows, MAX_PREAMBLE_ROW_COUNT + MAX_ROW_COUNT + 1))
@@ -75,4 +85,11 @@ def build_table(source_rows: Iterable[Row]) -> Table:
             header = Row(0, [""] * max(len(row.cells) for row in rows))
     data_rows = [row for row in rows if row.line > header.line and row.cells != header.cells]
     check_row_count(sum(row.line > header.line for row in rows))
-    return Table(header.cells, data_rows)
+    headers = header.cells
+    if data_rows and is_unit_row(data_rows[0]):
+        units = data_rows.pop(0)
+        headers = [
+            f"{text} [{units.get_cell(index)}]".removesuffix(" []")
+            for index, text in enumerate(headers)
+        ]
+    return Table(headers, data_rows)

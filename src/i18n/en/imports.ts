@@ -82,6 +82,7 @@ export const imports = {
       '“{{value}}” is an elevation, and the row has no ground elevation above it. Add one, or give the screen as depths.',
     screen_order:
       'The screen {{value}} ends above its top, so both values are left out. Give depths, or add “elevation” to both headers.',
+    summary_row: '“{{value}}” looks like a row of totals. Rename it if it is a location.',
     text_too_long: '“{{value}}…” is too long. A name takes 120 characters, and notes take 2,000.',
     unclosed_quote:
       'A quotation mark in “{{value}}” is never closed, so the rest of the file cannot be read. Close or remove it.',

@@ -22,6 +22,7 @@ def parse_details(headers, cells, project_unit="ft", **options):
         ('A,"3,681,629.9",441989', "projected_coordinates", "3681629.9, 441989"),
         ("A,44,1,-85,1", "extra_cells", "-85"),
         ("PEÑA  2,44.1,-85.1", "duplicate_name", "3"),
+        ("Total,89.25,-170.75", "summary_row", "Total"),
         ("#A,44.1,-85.1", "commented_row", "#A"),
         ('"A,44.1,-85.1\nB,44.2,-85.2', "unclosed_quote", '"A,44.1,-85.1'),
     ],
@@ -33,6 +34,11 @@ def test_an_unusable_row_is_listed_with_its_line_and_value(row, code, value):
 
 def test_a_number_sign_before_a_digit_is_part_of_the_name():
     assert parse_file(f"{CLEAN_CSV}#3,44.1,-85.1").locations[-1]["name"] == "#3"
+
+
+def test_a_row_of_units_applies_to_its_columns():
+    result = parse_file("Name,Lat,Lon,Depth\n,WGS84,WGS84,(m)\nA,44.1,-85.1,3.048")
+    assert (result.locations[0]["well_depth"], result.problems) == (10, [])
 
 
 def test_nad27_positions_are_refused():
