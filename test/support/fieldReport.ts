@@ -26,5 +26,5 @@ export async function createReportedEvent() {
   await tech.sync.uploadPhotos();
   await takePhoto(tech, eventId, null, 'North gate');
   await syncPhones(tech, owner);
-  return { owner, tech, plan, samples };
+  return { owner, plan };
 }

@@ -15,13 +15,14 @@ import { renderTitledTable } from './recordTables';
 
 const FIELD_REPORT_CSS = `
 section, article + article { break-before: page; }
+section header { margin-bottom: 5pt; padding-bottom: 4pt; }
 section h2 { margin: 8pt 0 3pt; }
 section th, section td { padding: 1.5pt 4pt; }
 .purge th, .purge td { width: 9.3%; text-align: right; }
 .purge tr > :first-child { width: auto; text-align: left; }
 .purge small { display: block; font-size: 6.5pt; line-height: 1.15; }
 figure { display: inline-block; width: 24%; margin: 0 1% 6pt 0; vertical-align: top; break-inside: avoid; }
-figure > :first-child { display: block; width: 100%; height: 96pt; margin-bottom: 3pt; object-fit: contain; background: ${colors.field}; }
+figure > :first-child { display: block; width: 100%; height: 90pt; margin-bottom: 3pt; object-fit: contain; background: ${colors.field}; }
 figure > p { padding: 34pt 8pt 0; text-align: center; }
 `;
 

@@ -3,6 +3,7 @@ import { html, type HtmlValue } from '../documents/html';
 import { renderFields } from '../documents/report';
 import { describeLocation } from '../fieldwork/descriptions';
 import { formatDecimal } from '../numbers';
+import { formatEventDates } from '../planning/descriptions';
 import { formatCoordinates, getCoordinates } from '../position';
 import { formatMeasurement } from '../readings/parameters';
 import { describeWaterElevation } from '../readings/waterLevel';
@@ -101,7 +102,7 @@ export function renderLocationPage(
     <header>
       <div class="titles">
         <h1>${getPageTitle(page)}</h1>
-        <p class="muted">${joinDetails(project.name, event.name)}</p>
+        <p class="muted">${joinDetails(project.name, event.name, formatEventDates(event))}</p>
       </div>
     </header>
     ${parts}
