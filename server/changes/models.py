@@ -2,6 +2,7 @@ import uuid
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.utils import timezone
 
 
 class RevisionCounter(models.Model):
@@ -25,3 +26,9 @@ class Change(models.Model):
 
     class Meta:
         indexes = (models.Index(fields=["org_id", "revision", "id"]),)
+
+
+class Restore(models.Model):
+    """One restore of a backup. The history between that backup and the restore was lost."""
+
+    finished_at = models.DateTimeField(default=timezone.now)

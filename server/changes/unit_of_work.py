@@ -57,9 +57,12 @@ class UnitOfWork:
         if (model, record_id) not in self._cache:
             self.prefetch_records(model, [record_id])
         record = self._cache[model, record_id]
-        if record is not None and record.org_id != self.org_id:
+        # After a restore, a cited user may have signed in without having joined again yet.
+        if record is None or record.org_id is None:
+            return None
+        if record.org_id != self.org_id:
             raise ForbiddenError(f"{model.__name__} {record_id} is not in this organization.")
-        return cast("ModelT | None", record)
+        return cast("ModelT", record)
 
     def get_record(self, model: type[ModelT], record_id: UUID) -> ModelT:
         record = self.find_record(model, record_id)

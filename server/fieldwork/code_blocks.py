@@ -55,12 +55,13 @@ def count_unused_codes(blocks: QuerySet[CodeBlock]) -> dict[CodeBlock, int]:
 @transaction.atomic
 def reserve_block(project_id: UUID, device: Device, database_id: UUID) -> None:
     counter, _ = CodeCounter.objects.select_for_update().get_or_create(project_id=project_id)
+    first_sequence = counter.project.sequence_offset + counter.next_sequence
     CodeBlock.objects.create(
         project_id=project_id,
         device=device,
         database_id=database_id,
-        first_sequence=counter.next_sequence,
-        last_sequence=counter.next_sequence + BLOCK_SIZE - 1,
+        first_sequence=first_sequence,
+        last_sequence=first_sequence + BLOCK_SIZE - 1,
     )
     counter.next_sequence += BLOCK_SIZE
     counter.save()

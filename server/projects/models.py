@@ -63,6 +63,8 @@ OPEN_EVENT_STATUSES = (EventStatus.PUBLISHED, EventStatus.IN_PROGRESS)
 class Project(Record):
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     short_code = models.CharField(max_length=8)
+    # Added to the sequence of each new code block. A restore raises it.
+    sequence_offset = models.PositiveIntegerField(default=0)
     client = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     site_address = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     po_number = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)

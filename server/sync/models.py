@@ -38,6 +38,8 @@ class RuleCursor(models.Model):
 
     org = models.OneToOneField(Organization, models.CASCADE, primary_key=True)
     revision = models.BigIntegerField(default=0)
+    # A rule that raised resumes from its own revision, under its qualified name.
+    revision_by_failed_rule = models.JSONField(default=dict)
 
 
 class GrantKind(models.TextChoices):

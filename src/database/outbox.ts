@@ -1,4 +1,4 @@
-import type { Payload, Schemas, TableName } from '../domain/records';
+import type { ActionName, Payload, Schemas, TableName } from '../domain/records';
 import type { SqlExecutor, SqlValue } from '../services/sqlite/SqlDatabase';
 import { IN_JSON_ARRAY } from './records';
 
@@ -73,10 +73,10 @@ export function incrementAttempts(executor: SqlExecutor, ids: string[]): Promise
   );
 }
 
-export function markItemsSynced(executor: SqlExecutor, ids: string[], time: Date): Promise<void> {
+export function markItemsSynced(executor: SqlExecutor, ids: string[]): Promise<void> {
   return executor.runStatement(
-    `UPDATE outbox SET state = 'synced', syncedAt = ?, lastError = NULL WHERE id ${IN_JSON_ARRAY}`,
-    [time.toISOString(), JSON.stringify(ids)],
+    `UPDATE outbox SET state = 'synced', lastError = NULL WHERE id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(ids)],
   );
 }
 
@@ -101,6 +101,42 @@ export function requeueFailedItem(executor: SqlExecutor, id: string): Promise<vo
 export function requeueSyncedItems(executor: SqlExecutor): Promise<void> {
   return executor.runStatement(
     "UPDATE outbox SET state = 'pending', syncedAt = NULL WHERE state = 'synced'",
+  );
+}
+
+/** Returns the pending items of `action` that a server may have applied. */
+export function listAttemptedItems(
+  executor: SqlExecutor,
+  action: ActionName,
+): Promise<OutboxItem[]> {
+  return queryItems(
+    executor,
+    "WHERE state = 'pending' AND attempts > 0 AND payload ->> 'action' = ?",
+    [action],
+  );
+}
+
+/** The new item keeps the order and the records of the item `oldId`. */
+export async function replaceItem(
+  executor: SqlExecutor,
+  oldId: string,
+  { id, payload }: Pick<OutboxItem, 'id' | 'payload'>,
+): Promise<void> {
+  await executor.runStatement('UPDATE outbox SET id = ?, payload = ? WHERE id = ?', [
+    id,
+    JSON.stringify(payload),
+    oldId,
+  ]);
+  await executor.runStatement('UPDATE serverVersions SET lastItemId = ? WHERE lastItemId = ?', [
+    id,
+    oldId,
+  ]);
+}
+
+export function setMissingSyncTimes(executor: SqlExecutor, time: string): Promise<void> {
+  return executor.runStatement(
+    "UPDATE outbox SET syncedAt = ? WHERE state = 'synced' AND syncedAt IS NULL",
+    [time],
   );
 }
 

@@ -1,8 +1,10 @@
 import { defineSetting } from './settings';
 
-interface PullPosition {
+export interface PullPosition {
   epoch: string;
   cursor: string;
+  /** Retention counts in the server's time, so that a wrong phone clock deletes nothing early. */
+  serverTime: string;
 }
 
 /** The server assigns code blocks to this pair. */

@@ -1,8 +1,14 @@
 import { insertCodeBlocks } from '../database/codeBlocks';
 import { deleteRecords, listTableEntries, upsertRecords } from '../database/records';
-import { listPendingRecordIds, updateServerVersion } from '../database/serverVersions';
+import {
+  listUnsettledRecordIds,
+  markServerVersionsRemoved,
+  settleSyncedItems,
+  updateServerVersions,
+} from '../database/serverVersions';
 import { pullPositionSetting } from '../database/syncState';
 import { AppError } from '../domain/AppError';
+import { groupBy } from '../domain/collections';
 import type { Schemas, TableName } from '../domain/records';
 import { unwrapReply } from '../services/api/apiClient';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
@@ -15,14 +21,9 @@ async function applyRows(
   table: TableName,
   rows: { id: string }[],
 ): Promise<void> {
-  const pendingIds = await listPendingRecordIds(transaction, table);
-  await upsertRecords(
-    transaction,
-    table,
-    rows.filter((row) => !pendingIds.has(row.id)),
-  );
-  for (const row of rows.filter(({ id }) => pendingIds.has(id))) {
-    await updateServerVersion(transaction, table, row.id, row);
+  const unsettledIds = await listUnsettledRecordIds(transaction, table);
+  for (const [isUnsettled, group] of groupBy(rows, (row) => unsettledIds.has(row.id))) {
+    await (isUnsettled ? updateServerVersions : upsertRecords)(transaction, table, group);
   }
 }
 
@@ -31,12 +32,10 @@ async function applyTombstones(
   table: TableName,
   ids: string[],
 ): Promise<void> {
-  const pendingIds = await listPendingRecordIds(transaction, table);
-  await deleteRecords(
-    transaction,
-    table,
-    ids.filter((id) => !pendingIds.has(id)),
-  );
+  const unsettledIds = await listUnsettledRecordIds(transaction, table);
+  for (const [isUnsettled, group] of groupBy(ids, (id) => unsettledIds.has(id))) {
+    await (isUnsettled ? markServerVersionsRemoved : deleteRecords)(transaction, table, group);
+  }
 }
 
 export async function applyPage(transaction: SqlExecutor, page: Page): Promise<void> {
@@ -46,7 +45,9 @@ export async function applyPage(transaction: SqlExecutor, page: Page): Promise<v
     await applyTombstones(transaction, table as TableName, ids);
   }
   await insertCodeBlocks(transaction, page.codeBlocks);
-  await pullPositionSetting.writeValue(transaction, { epoch: page.epoch, cursor: page.cursor });
+  if (!page.hasMore) await settleSyncedItems(transaction);
+  const { epoch, cursor, serverTime } = page;
+  await pullPositionSetting.writeValue(transaction, { epoch, cursor, serverTime });
 }
 
 /** Stores one page together with its cursor, and returns whether the server has more. */

@@ -6,7 +6,7 @@ import {
   markItemsSynced,
   type OutboxItem,
 } from '../database/outbox';
-import { deleteServerVersions, restoreServerVersions } from '../database/serverVersions';
+import { settleDeferredItems, settleRefusedItem } from '../database/serverVersions';
 import { pullPositionSetting } from '../database/syncState';
 import { AppError } from '../domain/AppError';
 import type { Schemas } from '../domain/records';
@@ -17,6 +17,7 @@ type ItemResult = Schemas['ItemResult'];
 
 /** Refusals of a whole request that are caused by its items. Others say nothing about them. */
 const ITEM_ERROR_CODES = ['too_large', 'invalid', 'forbidden'];
+const DEFERRED_STATUS = 202;
 
 function isPushReply(body: unknown): body is Schemas['PushReply'] {
   return (
@@ -52,16 +53,14 @@ async function sendItems(
 async function saveResults(context: SyncContext, results: ItemResult[]): Promise<void> {
   await context.database.runTransaction(async (transaction) => {
     const syncedIds = results.filter((result) => !result.error).map((result) => result.id);
-    await markItemsSynced(transaction, syncedIds, context.services.clock.getTime());
+    await markItemsSynced(transaction, syncedIds);
     for (const { id, error } of results) {
       if (!error) continue;
       await markItemFailed(transaction, id, error);
-      await restoreServerVersions(transaction, id);
+      await settleRefusedItem(transaction, id);
     }
-    await deleteServerVersions(
-      transaction,
-      results.map((result) => result.id),
-    );
+    const deferredIds = results.flatMap(({ id, status }) => (status === DEFERRED_STATUS ? id : []));
+    await settleDeferredItems(transaction, deferredIds);
   });
   await context.publishDataChange();
 }

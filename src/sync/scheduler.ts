@@ -1,3 +1,4 @@
+import { AppError } from '../domain/AppError';
 import type { Clock } from '../services/clock/Clock';
 import type { Unsubscribe } from '../services/Unsubscribe';
 
@@ -8,6 +9,14 @@ export interface Scheduler {
   /** Resolves after a run that started no earlier than this call. It never rejects. */
   runTask(): Promise<void>;
   stop(): void;
+}
+
+/** A Retry-After header can lengthen the delay up to MAX_RETRY_DELAY_MS. */
+function getRetryDelayMs(failureCount: number, error: unknown): number {
+  const requestedMs =
+    error instanceof AppError ? 1000 * Number(error.values.retryAfterSeconds ?? 0) : 0;
+  const backoffMs = RETRY_DELAYS_MS[failureCount] ?? MAX_RETRY_DELAY_MS;
+  return Math.min(Math.max(backoffMs, requestedMs), MAX_RETRY_DELAY_MS);
 }
 
 /** Runs `task` one at a time, and retries it with backoff for as long as it rejects. */
@@ -25,8 +34,8 @@ export function createScheduler(clock: Clock, task: () => Promise<void>): Schedu
     try {
       await task();
       failureCount = 0;
-    } catch {
-      const delayMs = RETRY_DELAYS_MS[failureCount++] ?? MAX_RETRY_DELAY_MS;
+    } catch (error) {
+      const delayMs = getRetryDelayMs(failureCount++, error);
       if (!isStopped) cancelRetry = clock.startTimer(runTask, delayMs);
     }
   }

@@ -1,5 +1,3 @@
-import { subDays } from 'date-fns/subDays';
-
 import {
   deleteUpload,
   listUnsyncedUploads,
@@ -9,13 +7,13 @@ import {
   recordRefusal,
   requeueUploadsOfOtherEpochs,
 } from '../database/photoUploads';
-import { pullPositionSetting } from '../database/syncState';
+import { type PullPosition, pullPositionSetting } from '../database/syncState';
 import { AppError, getErrorCode } from '../domain/AppError';
 import { type ApiClient, ApiError } from '../services/api/apiClient';
 import { getOriginalUri } from './photoFiles';
 import { createTransferClient, downloadImage, uploadImage } from './photoTransfers';
+import { getRetentionCutoff } from './restoredServer';
 import type { SyncContext } from './SyncContext';
-import { RETENTION_DAYS } from './syncRecords';
 
 /** `not_found` is absent: it means that the photo's record is deferred on the server. */
 const REFUSAL_CODES = [
@@ -49,12 +47,12 @@ async function sendFile(context: SyncContext, { id, uploadedAt }: PhotoUpload): 
 async function attemptUpload(
   context: SyncContext,
   upload: PhotoUpload,
-  epoch: string,
+  { epoch, serverTime }: PullPosition,
 ): Promise<void> {
-  const { database, services } = context;
+  const { database } = context;
   try {
     await sendFile(context, upload);
-    await markUploaded(database, upload.id, services.clock.getTime(), epoch);
+    await markUploaded(database, upload.id, new Date(serverTime), epoch);
   } catch (error) {
     const code = getErrorCode(error);
     if (code !== null && REFUSAL_CODES.includes(code))
@@ -65,8 +63,10 @@ async function attemptUpload(
   }
 }
 
-async function deleteExpiredFiles({ database, services, userId }: SyncContext): Promise<void> {
-  const cutoff = subDays(services.clock.getTime(), RETENTION_DAYS);
+async function deleteExpiredFiles(
+  { database, services, userId }: SyncContext,
+  cutoff: Date,
+): Promise<void> {
   for (const { id } of await listUploadsBefore(database, cutoff)) {
     await services.files.deleteFile(getOriginalUri(services.files, userId, id));
     await deleteUpload(database, id);
@@ -78,12 +78,12 @@ export async function syncPhotos(context: SyncContext): Promise<void> {
   const position = await pullPositionSetting.readValue(context.database);
   if (position === null) return;
   await requeueUploadsOfOtherEpochs(context.database, position.epoch);
-  await deleteExpiredFiles(context);
+  await deleteExpiredFiles(context, getRetentionCutoff(position.serverTime));
   const errors: unknown[] = [];
   for (const upload of await listUnsyncedUploads(context.database)) {
     if (upload.state !== 'pending') continue;
     // One file that always fails must not block the files after it.
-    await attemptUpload(context, upload, position.epoch).catch((error: unknown) => {
+    await attemptUpload(context, upload, position).catch((error: unknown) => {
       if (!(error instanceof AppError) || error.code === 'unauthenticated') throw error;
       errors.push(error);
     });

@@ -1,6 +1,7 @@
 import { signInTestUser, type TestLogin } from '../../dev/logins/signIn';
 import { openWorkspace, type Workspace } from '../../src/commands/Workspace';
 import { createPositionStamp } from '../../src/domain/position';
+import type { Session } from '../../src/domain/records';
 import { DEFAULT_FIX } from '../fakes/location';
 import { createFakeServices, type FakeServices } from '../fakes/services';
 import { getSharedServer } from './testServer';
@@ -13,16 +14,19 @@ export interface Phone extends Workspace {
 
 const openPhones: Phone[] = [];
 
-export async function signInPhone(login: TestLogin, server = getSharedServer()): Promise<Phone> {
-  const services = createFakeServices(server.apiUrl);
-  const session = await signInTestUser(services, server.inboxUrl, login);
-  const phone = {
-    ...(await openWorkspace(services, session)),
-    services,
-    userId: session.account.id,
-  };
+export async function openPhone(services: FakeServices, session: Session): Promise<Phone> {
+  const workspace = await openWorkspace(services, session);
+  const phone = { ...workspace, services, userId: session.account.id };
   openPhones.push(phone);
   return phone;
+}
+
+export async function signInPhone(
+  login: TestLogin,
+  server = getSharedServer(),
+  services = createFakeServices(server.apiUrl),
+): Promise<Phone> {
+  return openPhone(services, await signInTestUser(services, server.inboxUrl, login));
 }
 
 /** Syncs the phones in order, and throws if a sync fails or the server refuses an item. */

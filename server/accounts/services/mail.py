@@ -2,6 +2,8 @@ import logging
 from smtplib import SMTPRecipientsRefused
 from typing import Any
 
+from django.db import connection
+
 from common.emails import send_templated_email
 from common.errors import ApiError
 
@@ -12,6 +14,9 @@ def send_account_email(
     recipient: str, subject: str, template_name: str, context: dict[str, Any]
 ) -> None:
     """Sends during the request, so that a failure reaches the user who is waiting for the email."""
+    if not connection.in_atomic_block:
+        # Otherwise requests that wait for a stalled SMTP server exhaust the connection pool.
+        connection.close()
     try:
         send_templated_email(recipient, subject, template_name, context)
     # Django raises ValueError for an address that it cannot encode.

@@ -16,7 +16,8 @@ BASE_DIR = Path(__file__).resolve().parents[2]
 def build_databases(database_url: str) -> dict[str, Any]:
     database = env.db_url_config(database_url)
     # Under ASGI, CONN_MAX_AGE reuses no connection; only the pool bounds their number.
-    pool = {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)}
+    # A request may wait for a connection almost as long as a phone waits for the reply, 60 s.
+    pool = {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 55}
     database.setdefault("OPTIONS", {})["pool"] = pool
     return {"default": database}
 
@@ -97,3 +98,9 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": 1,
 }
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    "send-pending-notices": {
+        "task": "custody.tasks.send_pending_notices",
+        "schedule": env.int("NOTICE_RETRY_SECONDS", default=60),
+    }
+}

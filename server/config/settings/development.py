@@ -12,7 +12,7 @@ vars().update(env.email_url("EMAIL_URL", default="smtp://127.0.0.1:1025"))
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
-CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://([\w-]+\.)?localhost:\d+$", r"^http://127\.0\.0\.1:\d+$"]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://([\w-]+\.)*localhost:\d+$", r"^http://127\.0\.0\.1:\d+$"]
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "content-encoding"]
 CORS_EXPOSE_HEADERS = ["Retry-After", "Content-Disposition"]
 

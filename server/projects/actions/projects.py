@@ -1,9 +1,12 @@
-from accounts.models import Lab, Organization, User
+from rest_framework import serializers
+
+from accounts.models import Lab, User
 from accounts.permissions import MANAGER_ROLES
 from changes.registry import ActionData, register_action
 from changes.unit_of_work import UnitOfWork
 from common.serializers import EditSerializer, RecordSerializer
 from projects.models import Project
+from projects.project_codes import allocate_project_code, get_restored_sequence_offset
 from projects.records import PurgeCriterionSerializer
 
 FORM_FIELD_NAMES = (
@@ -19,9 +22,18 @@ FORM_FIELD_NAMES = (
 
 
 class CreateProjectSerializer(RecordSerializer):
+    previous_short_code = serializers.RegexField(
+        r"^P[0-9]{1,7}$",
+        allow_blank=True,
+        help_text="Sent only after a restore. It is empty when the phone never pulled the code.",
+    )
+
     class Meta:
         model = Project
-        fields = FORM_FIELD_NAMES
+        fields = (*FORM_FIELD_NAMES, "previous_short_code")
+
+    def is_field_required(self, name: str) -> bool:
+        return name != "previous_short_code"
 
 
 class UpdateProjectSerializer(EditSerializer):
@@ -37,16 +49,18 @@ def check_lab(work: UnitOfWork, data: ActionData) -> None:
         work.get_record(Lab, data["lab_id"])
 
 
-def allocate_short_code(work: UnitOfWork) -> str:
-    # The lock serializes concurrent allocations. Projects are never deleted.
-    Organization.objects.select_for_update(no_key=True).get(id=work.org_id)
-    return f"P{Project.objects.filter(org_id=work.org_id).count() + 1}"
-
-
 @register_action("createProject", CreateProjectSerializer, MANAGER_ROLES)
 def create_project(work: UnitOfWork, author: User, data: ActionData) -> None:
     check_lab(work, data)
-    work.insert_record(Project, **data, short_code=allocate_short_code(work), created_by=author)
+    values = dict(data)
+    previous_code = values.pop("previous_short_code", None)
+    if previous_code is not None:
+        if work.find_record(Project, data["id"]):
+            return
+        # Phones may hold code blocks of this project that the backup lacks.
+        values["sequence_offset"] = get_restored_sequence_offset()
+    short_code = allocate_project_code(work.org_id, previous_code or "")
+    work.insert_record(Project, **values, short_code=short_code, created_by=author)
 
 
 @register_action("updateProject", UpdateProjectSerializer, MANAGER_ROLES)

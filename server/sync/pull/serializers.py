@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from common.serializers import ApiSerializer, Fields
+from common.serializers import ApiSerializer, Fields, UtcDateTimeField
 from fieldwork.records.samples import CodeBlockSerializer
 from sync.pull.tables import TABLES
 
@@ -22,6 +22,7 @@ class PulledRowsSerializer(ApiSerializer):
 class PullReplySerializer(ApiSerializer):
     epoch = serializers.UUIDField()
     cursor = serializers.CharField()
+    server_time = UtcDateTimeField()
     has_more = serializers.BooleanField()
     rows = PulledRowsSerializer()
     tombstones = serializers.DictField(

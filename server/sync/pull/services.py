@@ -1,7 +1,10 @@
 from typing import Any
 from uuid import UUID
 
+from django.utils import timezone
+
 from accounts.models import Device
+from common.times import format_utc_time
 from fieldwork.code_blocks import replenish_code_blocks
 from fieldwork.records.samples import CodeBlockSerializer
 from sync.access.grants import refresh_grants
@@ -31,6 +34,7 @@ def pull_page(device: Device, database_id: UUID, since: str | None) -> dict[str,
     return {
         "epoch": counter.epoch,
         "cursor": format_cursor(cursor),
+        "serverTime": format_utc_time(timezone.now()),
         "hasMore": cursor.revision < counter.revision,
         "rows": page.rows,
         "tombstones": page.tombstones,

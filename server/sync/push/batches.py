@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
-from contextlib import suppress
+from functools import partial
 from hashlib import sha256
 from typing import Any, TypedDict
 from uuid import UUID
@@ -22,9 +22,9 @@ from sync.push.items import (
     PayloadValidator,
     ValidPayload,
     apply_item,
-    build_conflict_error,
     encode_payload,
 )
+from sync.push.races import retry_lost_races
 
 
 class OutboxItem(TypedDict):
@@ -55,7 +55,7 @@ def ignore_duplicate(
             details={"payload": payload.decode()},
             cause_key=sha256(payload).hexdigest(),
         )
-    return ItemResult(stored.item_id, 200)
+    return ItemResult(stored.item_id, 202 if stored.state == ItemState.DEFERRED else 200)
 
 
 def store_batch(
@@ -88,13 +88,7 @@ def store_batch(
 
 
 def store_single_item(author: User, item: OutboxItem) -> list[ItemResult]:
-    # An attempt that loses a race fails; the next one sees the winner's rows.
-    with suppress(IntegrityError, OperationalError):
-        return store_batch(author, [item])
-    try:
-        return store_batch(author, [item])
-    except IntegrityError:
-        return store_batch(author, [item], refusal=build_conflict_error())
+    return retry_lost_races(partial(store_batch, author, [item]))
 
 
 def store_items(author: User, items: list[OutboxItem]) -> list[ItemResult]:

@@ -1,12 +1,13 @@
 """Applies deferred items. It runs after commit, because concurrent pushes cannot see each other."""
 
 import json
+import logging
 from collections import defaultdict
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from django.apps import apps
-from django.db import IntegrityError
 from django.db.models import QuerySet
 from django.utils import timezone
 
@@ -15,7 +16,10 @@ from common.errors import ApiError
 from reviews.models import ReviewKind
 from reviews.services import flag_for_review
 from sync.models import ItemState, PushedItem
-from sync.push.items import PayloadValidator, apply_item, build_conflict_error, get_action_name
+from sync.push.items import PayloadValidator, apply_item, get_action_name
+from sync.push.races import retry_lost_races
+
+logger = logging.getLogger(__name__)
 
 DEFERRAL_REVIEW_DELAY = timedelta(hours=1)
 
@@ -39,7 +43,7 @@ def list_ready_items(org_id: UUID) -> list[PushedItem]:
     return [i for i in items if (i.missing_model_label, i.missing_record_id) in existing_keys]
 
 
-def retry_item(candidate: PushedItem, refusal: ApiError | None = None) -> None:
+def retry_item(candidate: PushedItem, refusal: ApiError | None) -> None:
     with open_unit_of_work(candidate.org_id, candidate.author_id) as work:
         item = (
             select_deferred_items(work.org_id).select_for_update().filter(id=candidate.id).first()
@@ -52,12 +56,15 @@ def retry_item(candidate: PushedItem, refusal: ApiError | None = None) -> None:
 
 
 def apply_deferred_items(org_id: UUID) -> None:
-    while items := list_ready_items(org_id):
+    """An item whose handler raises stays deferred, and does not hold back the others."""
+    failed_ids: set[int] = set()
+    while items := [item for item in list_ready_items(org_id) if item.id not in failed_ids]:
         for item in items:
             try:
-                retry_item(item)
-            except IntegrityError:
-                retry_item(item, refusal=build_conflict_error())
+                retry_lost_races(partial(retry_item, item))
+            except Exception:
+                logger.exception("Applying failed for deferred item_id=%s.", item.item_id)
+                failed_ids.add(item.id)
 
 
 def flag_overdue_items(org_id: UUID) -> None:

@@ -99,7 +99,3 @@ def apply_item(work: UnitOfWork, item: PushedItem, payload: ValidPayload | ApiEr
         withdraw_review_item(work, ReviewKind.ITEM_DEFERRED, item.item_id)
     item.state = ItemState.APPLIED
     return ItemResult(item.item_id, 201)
-
-
-def build_conflict_error() -> ApiError:
-    return ApiError(409, "conflict", "The payload repeats an id or a code that is already stored.")

@@ -12,6 +12,8 @@ const LOCK_DURATION_MS = 5 * 60_000;
 
 interface PinVerifier {
   salt: string;
+  /** Stored, so that a release can change ITERATION_COUNT without invalidating verifiers. */
+  iterationCount: number;
   hash: string;
   failureCount: number;
   lockedAtMs: number | null;
@@ -21,8 +23,8 @@ function getStorageKey(userId: string): string {
   return `pin.${userId}`;
 }
 
-async function hashPin(pin: string, salt: string): Promise<string> {
-  return bytesToHex(await pbkdf2Async(sha256, pin, salt, { c: ITERATION_COUNT, dkLen: 32 }));
+async function hashPin(pin: string, salt: string, iterationCount: number): Promise<string> {
+  return bytesToHex(await pbkdf2Async(sha256, pin, salt, { c: iterationCount, dkLen: 32 }));
 }
 
 /** Call it once the server has confirmed `pin`. */
@@ -30,11 +32,13 @@ export async function savePinVerifier(
   { crypto, secureStore }: DeviceServices,
   userId: string,
   pin: string,
+  iterationCount = ITERATION_COUNT,
 ): Promise<void> {
   const salt = bytesToHex(crypto.getRandomBytes(16));
   const verifier: PinVerifier = {
     salt,
-    hash: await hashPin(pin, salt),
+    iterationCount,
+    hash: await hashPin(pin, salt, iterationCount),
     failureCount: 0,
     lockedAtMs: null,
   };
@@ -56,7 +60,7 @@ export async function verifyPin({ services, getSession }: Workspace, pin: string
   if (verifier.lockedAtMs !== null && Math.abs(nowMs - verifier.lockedAtMs) < LOCK_DURATION_MS) {
     throw new AppError('pin_locked', `PIN use is locked after ${MAX_FAILURE_COUNT} failures.`);
   }
-  const isCorrect = (await hashPin(pin, verifier.salt)) === verifier.hash;
+  const isCorrect = (await hashPin(pin, verifier.salt, verifier.iterationCount)) === verifier.hash;
   const failureCount = isCorrect ? 0 : verifier.failureCount + 1;
   const isLocked = failureCount === MAX_FAILURE_COUNT;
   const attemptState = isLocked

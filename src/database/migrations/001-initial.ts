@@ -49,7 +49,8 @@ CREATE TABLE outbox (
 );
 CREATE INDEX outbox_state ON outbox (state, syncedAt);
 
--- The server's version of each record that a pending item wrote. data is NULL when it has none.
+-- The server's version of each record that an unsettled item wrote. data is NULL until a pull
+-- delivers one.
 CREATE TABLE serverVersions (
   tableName TEXT NOT NULL,
   id TEXT NOT NULL,

@@ -54,5 +54,7 @@ export async function unwrapReply<Data>(pendingReply: Promise<ApiReply<Data>>): 
   if (response.status === 413) {
     throw new ApiError(413, { code: 'too_large', message: 'A proxy refused the request size.' });
   }
-  throw new AppError('unreachable', `Status ${response.status} came without an API body.`);
+  throw new AppError('unreachable', `Status ${response.status} came without an API body.`, {
+    retryAfterSeconds: Number(response.headers.get('Retry-After')) || 0,
+  });
 }
