@@ -37,7 +37,7 @@ def list_ready_items(org_id: UUID) -> list[PushedItem]:
         (label, record_id)
         for label, ids in ids_by_label.items()
         for record_id in apps.get_model(label)
-        .objects.filter(pk__in=ids)
+        .objects.filter(pk__in=ids, org_id__isnull=False)
         .values_list("pk", flat=True)
     }
     return [i for i in items if (i.missing_model_label, i.missing_record_id) in existing_keys]
