@@ -18,16 +18,16 @@ import { findHoldingCooler, listVisitedCoolers } from './custodyBottles';
 import { findCoolerContents, listEventsByDetail, loadBottles } from './custodyCoolers';
 import { findRecord, listRecordsByKey } from './records';
 
-export interface CustodyReport {
+interface CustodyReport {
   /** Oldest first. */
   timeline: CustodyEvent[];
   verification: Verification;
   exceptions: CustodyException[];
 }
 
-export type CoolerReport = CoolerContents & CustodyReport;
+type CoolerReport = CoolerContents & CustodyReport;
 
-export interface BottleReport extends CustodyReport {
+interface BottleReport extends CustodyReport {
   bottle: Bottle;
   status: BottleStatus;
   coolerState: CoolerState | null;

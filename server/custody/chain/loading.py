@@ -78,7 +78,8 @@ def find_packed_cooler_id(bottle: Bottle) -> str | None:
 
 def map_detached_predecessors(chains: dict[UUID, Chain]) -> dict[UUID, list[UUID]]:
     """Maps each subject to the events that its chain cites but that have another subject."""
-    cited_ids = {event.prev_event_id for chain in chains.values() for event in chain.events}
+    events = [event for chain in chains.values() for event in chain.events]
+    cited_ids = {event.prev_event_id for event in events if event.prev_event_id}
     subject_ids = dict(
         CustodyEvent.objects.filter(id__in=cited_ids).values_list("id", "subject_id")
     )

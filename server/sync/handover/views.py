@@ -1,4 +1,4 @@
-from typing import Any
+from typing import Any, cast
 
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -45,7 +45,7 @@ def read_confirmed_event(request: Request, serializer_class: type[ApiSerializer]
     """Returns the request's event in JSON form, after checking the recipient's PIN."""
     data = validate_input(serializer_class, request.data)
     verify_pin(get_request_user(request).id, data["pin"])
-    return dict(request.data["event"])
+    return dict(cast("dict[str, Any]", request.data)["event"])
 
 
 class HandoverAcceptanceView(APIView):
