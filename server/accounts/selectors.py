@@ -1,3 +1,4 @@
+import unicodedata
 from uuid import UUID
 
 from django.db.models import F, Prefetch, QuerySet
@@ -18,3 +19,13 @@ def select_sent_invitations(org_id: UUID) -> QuerySet[Invitation]:
 def select_received_invitations(user: User) -> QuerySet[Invitation]:
     invitations = Invitation.objects.filter(email=user.email)
     return invitations.select_related("org", "invited_by").order_by("-created_at")
+
+
+def normalize_name(name: str) -> str:
+    return "".join(unicodedata.normalize("NFKC", name).casefold().split())
+
+
+def is_other_members_name(user: User, name: str) -> bool:
+    other_members = User.objects.filter(org_id=user.org_id).exclude(id=user.id)
+    names = other_members.values_list("display_name", flat=True)
+    return normalize_name(name) in map(normalize_name, names)

@@ -53,6 +53,15 @@ async def send_refusal(send: Send, error: ApiError) -> None:
     await send({"type": "http.response.body", "body": body})
 
 
+def build_headers(headers: list[tuple[bytes, bytes]], body: bytes) -> list[tuple[bytes, bytes]]:
+    """Drops Content-Type's parameters: Django decodes the query with any codec named there."""
+    replacements = {
+        b"content-length": str(len(body)).encode(),
+        b"content-type": dict(headers).get(b"content-type", b"").partition(b";")[0],
+    }
+    return [*(header for header in headers if header[0] not in replacements), *replacements.items()]
+
+
 class RequestBodyMiddleware:
     """Passes on a bounded, decompressed body. DRF reads a body only with a Content-Length."""
 
@@ -67,8 +76,7 @@ class RequestBodyMiddleware:
             return
         if body is None:
             return
-        headers = [header for header in scope["headers"] if header[0] != b"content-length"]
-        headers.append((b"content-length", str(len(body)).encode()))
+        headers = build_headers(scope["headers"], body)
         unread_messages = [{"type": "http.request", "body": body}]
 
         async def receive_message() -> Message:

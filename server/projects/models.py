@@ -138,6 +138,14 @@ class SamplingEvent(ProjectRecord):
         indexes = (GinIndex(fields=["assignee_ids"]), models.Index(fields=["org", "status"]))
 
 
+class Assignment(Record):
+    """A user's right to write field records. It is never removed, and phones do not pull it."""
+
+    user_id = models.UUIDField()
+    # An event or a project.
+    target_id = models.UUIDField()
+
+
 class MaterialFields(models.Model):
     """What is sampled. A sample set keeps a copy of its plan's values."""
 

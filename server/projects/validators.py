@@ -2,7 +2,8 @@ from zoneinfo import available_timezones
 
 from django.core.exceptions import ValidationError
 
-TIME_ZONES = available_timezones()
+# The tz database directory also holds these two files, whose names phones refuse.
+TIME_ZONES = available_timezones() - {"Factory", "localtime"}
 
 
 def validate_time_zone(time_zone: str) -> None:

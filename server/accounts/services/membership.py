@@ -5,8 +5,10 @@ from django.db import transaction
 
 from accounts.models import Invitation, Organization, Role, User
 from accounts.permissions import get_org_id
+from accounts.selectors import is_other_members_name
 from changes.models import Change
 from changes.services import record_changes
+from changes.unit_of_work import open_unit_of_work
 from common.errors import ApiError
 from common.limits import MAX_NAME_LENGTH
 
@@ -41,6 +43,14 @@ def accept_invitation(user: User, invitation_id: UUID) -> None:
         raise ApiError(404, "invitation_closed", f"Invitation {invitation_id} is not pending.")
     invitation.delete()
     join_organization(user, invitation.org_id, invitation.role, invitation.lab_id)
+
+
+def rename_member(user: User, display_name: str) -> None:
+    """Custody forms identify people by name, so two members cannot share one."""
+    if is_other_members_name(user, display_name):
+        raise ApiError(409, "member_name_in_use", "displayName is the name of another member.")
+    with open_unit_of_work(get_org_id(user), user.id) as work:
+        work.update_record(user, display_name=display_name)
 
 
 @transaction.atomic

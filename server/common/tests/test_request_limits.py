@@ -31,6 +31,11 @@ async def test_a_chunked_body_gets_a_content_length():
     assert (b"content-length", b"2") in response["headers"]
 
 
+async def test_the_charset_parameter_is_dropped():
+    response = await send_chunks([], (b"content-type", b"application/json; charset=zlib"))
+    assert JSON_TYPE in response["headers"]
+
+
 async def test_a_json_body_over_its_limit_gets_a_json_413():
     response = await send_chunks([bytes(MAX_JSON_BODY_BYTES), b" "], JSON_TYPE)
     assert (response["status"], json.loads(response["body"])["code"]) == (413, "too_large")

@@ -16,10 +16,12 @@ from custody.actions.custodian import (
     get_changed_cooler,
     get_held_seal,
 )
-from custody.chain.appending import append_event, list_event_references
+from custody.chain.appending import append_event, check_subject_id_unused, list_event_references
 from custody.models import Cooler, Seal
 from custody.serializers.events import RejectedEventSerializer, SealedEventSerializer
-from projects.models import Project
+from fieldwork.models import Sample
+from projects.assignments import check_assignment
+from projects.models import Project, SamplingEvent
 
 
 class CreateCoolerSerializer(RecordSerializer):
@@ -45,17 +47,27 @@ class OpenCoolerSerializer(ApiSerializer):
 
 
 def list_cooler_references(data: ActionData) -> list[Reference]:
-    return [(Project, data["project_id"]), (Lab, data["lab_id"])]
+    return [(Project, data["project_id"]), (Lab, data["lab_id"]), (Sample, data["id"])]
 
 
 def list_seal_references(data: ActionData) -> list[Reference]:
     return [(Cooler, data["event"]["subject_id"]), *list_event_references([data["event"]])]
 
 
+def check_instructions(work: UnitOfWork, cooler: Cooler, entries: list[ActionData]) -> None:
+    event_ids = {UUID(entry["eventId"]) for entry in entries}
+    work.prefetch_records(SamplingEvent, event_ids)
+    for event_id in event_ids:
+        if work.get_record(SamplingEvent, event_id).project_id != cooler.project_id:
+            raise InvalidError(f"Event {event_id} is not in the project of cooler {cooler.id}.")
+
+
 @register_action("createCooler", CreateCoolerSerializer, FIELD_ROLES, list_cooler_references)
 def create_cooler(work: UnitOfWork, author: User, data: ActionData) -> None:
     work.get_record(Project, data["project_id"])
     work.get_record(Lab, data["lab_id"])
+    check_assignment(work, author, data["project_id"])
+    check_subject_id_unused(work, Sample, data["id"])
     work.insert_record(Cooler, created_by=author, custodian=author, **data)
 
 
@@ -71,6 +83,7 @@ def seal_cooler(work: UnitOfWork, author: User, data: ActionData) -> None:
     cooler = get_changed_cooler(work, data["event"]["subject_id"])
     check_open_custody(work, author, cooler, data["event"]["prev_event_id"])
     event = append_event(work, author, cooler, data["event"])
+    check_instructions(work, cooler, event.details["instructions"])
     codes = [entry["code"] for entry in event.details["samples"]]
     # Any other order, such as the packing order, could reveal a blind duplicate's source.
     if not codes or codes != sorted(set(codes)):

@@ -14,6 +14,7 @@ from custody.chain.appending import append_event
 from custody.models import Cooler, CustodyEvent, TransferOffer
 from custody.serializers.details import RelinquishedPositionSerializer
 from custody.serializers.events import ReceiptEventSerializer, TransferEventSerializer
+from projects.assignments import record_assignments
 
 
 class AcceptOfferSerializer(ApiSerializer):
@@ -46,6 +47,8 @@ def accept_offer(work: UnitOfWork, author: User, data: ActionData) -> None:
     ):
         raise InvalidError(f"event does not repeat the values of offer {offer.id}.")
     append_event(work, author, get_changed_cooler(work, offer.cooler_id), event)
+    # A technician from outside the project may have to open the cooler and print a new seal.
+    record_assignments(work, [author.id], offer.project_id)
     # The recipient's copy may come from a QR code, so the next pull replaces or removes it.
     work.update_record(offer)
 

@@ -9,6 +9,7 @@ from common.models import POSITION_FIELD_NAMES
 from common.serializers import RecordSerializer
 from fieldwork.models import Photo
 from fieldwork.references import get_event_location
+from projects.assignments import get_assigned_event
 from projects.models import Location, SamplingEvent
 
 
@@ -54,7 +55,7 @@ def get_editable_photo(work: UnitOfWork, author: User, data: ActionData) -> Phot
 # Only phones enforce the limit for each location: two offline phones can exceed it together.
 @register_action("addPhoto", AddPhotoSerializer, FIELD_ROLES, list_references)
 def add_photo(work: UnitOfWork, author: User, data: ActionData) -> None:
-    event = work.get_record(SamplingEvent, data["event_id"])
+    event = get_assigned_event(work, author, data["event_id"])
     if data["location_id"]:
         get_event_location(work, event, data["location_id"])
     work.insert_record(Photo, **data, project_id=event.project_id, taken_by=author)

@@ -10,6 +10,7 @@ from common.serializers import ApiSerializer, RecordSerializer
 from fieldwork.models import Reading
 from fieldwork.models.observations import ReadingSource
 from fieldwork.references import get_event_location
+from projects.assignments import get_assigned_event
 from projects.models import Location, SamplingEvent
 
 # A Go Direct meter has at most 32 channels.
@@ -57,7 +58,7 @@ def list_voided_references(data: ActionData) -> list[Reference]:
 
 @register_action("addReadings", AddReadingsSerializer, FIELD_ROLES, list_plan_references)
 def add_readings(work: UnitOfWork, author: User, data: ActionData) -> None:
-    event = work.get_record(SamplingEvent, data["event_id"])
+    event = get_assigned_event(work, author, data["event_id"])
     get_event_location(work, event, data["location_id"])
     shared_fields = {name: value for name, value in data.items() if name != "values"}
     for value_fields in data["values"]:
@@ -74,4 +75,6 @@ def add_readings(work: UnitOfWork, author: User, data: ActionData) -> None:
 @register_action("voidReadings", VoidReadingsSerializer, FIELD_ROLES, list_voided_references)
 def void_readings(work: UnitOfWork, author: User, data: ActionData) -> None:
     for reading_id in data["ids"]:
-        work.update_record(work.get_record(Reading, reading_id), void_reason=data["void_reason"])
+        reading = work.get_record(Reading, reading_id)
+        get_assigned_event(work, author, reading.event_id)
+        work.update_record(reading, void_reason=data["void_reason"])

@@ -15,6 +15,7 @@ from fieldwork.models import LocationVisit
 from fieldwork.references import get_event_location
 from projects.actions.events import lock_event
 from projects.actions.locations import reserve_short_code
+from projects.assignments import get_assigned_event
 from projects.models import OPEN_EVENT_STATUSES, EventStatus, Location, SamplingEvent
 
 
@@ -57,7 +58,7 @@ def derive_visit_id(event_id: UUID, location_id: UUID | None) -> UUID:
 def upsert_visit(
     work: UnitOfWork, author: User, event_id: UUID, location_id: UUID, **values: Any
 ) -> None:
-    event = work.get_record(SamplingEvent, event_id)
+    event = get_assigned_event(work, author, event_id)
     location = get_event_location(work, event, location_id)
     visit_id = derive_visit_id(event_id, location_id)
     if visit := work.find_record(LocationVisit, visit_id):
@@ -90,7 +91,7 @@ def update_visit(work: UnitOfWork, author: User, data: ActionData) -> None:
 @register_action("addFieldLocation", AddFieldLocationSerializer, FIELD_ROLES)
 def add_field_location(work: UnitOfWork, author: User, data: ActionData) -> None:
     values = dict(data)
-    event = work.get_record(SamplingEvent, values.pop("event_id"))
+    event = get_assigned_event(work, author, values.pop("event_id"))
     added_at = values.pop("added_at")
     values["short_code"] = reserve_short_code(event.project_id, data["id"], data["short_code"])
     location = work.insert_record(Location, project_id=event.project_id, **values)
@@ -99,7 +100,7 @@ def add_field_location(work: UnitOfWork, author: User, data: ActionData) -> None
 
 @register_action("finishEvent", FinishEventSerializer, FIELD_ROLES)
 def finish_event(work: UnitOfWork, author: User, data: ActionData) -> None:
-    event = lock_event(work, data["id"])
+    event = lock_event(work, get_assigned_event(work, author, data["id"]).id)
     if event.status in OPEN_EVENT_STATUSES:
         work.update_record(event, status=EventStatus.COMPLETED, updated_at=timezone.now())
     else:

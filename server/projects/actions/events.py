@@ -18,6 +18,7 @@ from projects.actions.planned_samples import (
     edit_plan_lines,
 )
 from projects.actions.serializers import PlanRecordIdSerializer
+from projects.assignments import record_assignments
 from projects.models import EventStatus, Location, Project, SamplingEvent
 
 FORM_FIELD_NAMES = (
@@ -71,7 +72,7 @@ def check_references(work: UnitOfWork, project_id: UUID, data: ActionData) -> No
         work.get_record(User, user_id)
     targets = [target for line in data.get("added_lines", []) for target in line["targets"]]
     location_ids = {target["location_id"] for target in targets} - {None}
-    location_ids.update(data.get("added_location_ids", []))
+    location_ids.update(data.get("added_location_ids", []), data.get("removed_location_ids", []))
     work.prefetch_records(Location, location_ids)
     for location_id in location_ids:
         if work.get_record(Location, location_id).project_id != project_id:
@@ -87,6 +88,7 @@ def lock_event(work: UnitOfWork, event_id: UUID) -> SamplingEvent:
 
 def apply_event_form(work: UnitOfWork, event: SamplingEvent, data: ActionData) -> None:
     check_references(work, event.project_id, data)
+    record_assignments(work, data.get("assignee_ids", []), event.id, event.project_id)
     values = {name: data[name] for name in FORM_FIELD_NAMES if name in data}
     removed_ids = set(data.get("removed_location_ids", []))
     added_ids = [

@@ -9,6 +9,7 @@ from projects.models import Project
 from projects.project_codes import allocate_project_code, get_restored_sequence_offset
 from projects.records import PurgeCriterionSerializer
 
+MAX_PURGE_CRITERION_COUNT = 32
 FORM_FIELD_NAMES = (
     "id",
     "name",
@@ -37,7 +38,9 @@ class CreateProjectSerializer(RecordSerializer):
 
 
 class UpdateProjectSerializer(EditSerializer):
-    purge_criteria = PurgeCriterionSerializer(many=True, allow_null=True)
+    purge_criteria = serializers.ListField(
+        child=PurgeCriterionSerializer(), allow_null=True, max_length=MAX_PURGE_CRITERION_COUNT
+    )
 
     class Meta:
         model = Project

@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID, uuid5
 
 from django.db import transaction
+from django.utils.crypto import salted_hmac
 
 from accounts.models import User
 from changes.services import record_changes
@@ -16,7 +17,9 @@ from projects.short_codes import derive_short_code
 
 def derive_location_id(project: Project, name: str, taken_ids: set[UUID]) -> UUID:
     """An import has no outbox item, so after a restore, repeating it must give the same ids."""
-    ids = (uuid5(project.id, f"location:{index}:{get_name_key(name)}") for index in count())
+    # With a predictable id, a user could create the row first, and the upsert would write to it.
+    digest = salted_hmac("projects.Location.id", str(project.id), algorithm="sha256").digest()
+    ids = (uuid5(UUID(bytes=digest[:16]), f"{index}:{get_name_key(name)}") for index in count())
     return next(location_id for location_id in ids if location_id not in taken_ids)
 
 

@@ -4,6 +4,8 @@ import factory
 from factory.django import DjangoModelFactory
 
 from accounts.tests.factories import LabFactory, OrganizationFactory, UserFactory
+from changes.unit_of_work import UnitOfWork
+from projects.assignments import record_assignments
 from projects.models import EventStatus, Location, PlannedSample, Project, SamplingEvent
 
 
@@ -34,12 +36,19 @@ class LocationFactory(DjangoModelFactory):
 class SamplingEventFactory(DjangoModelFactory):
     class Meta:
         model = SamplingEvent
+        skip_postgeneration_save = True
 
     project = factory.SubFactory(ProjectFactory)
     org = factory.SelfAttribute("project.org")
     name = "Q1 groundwater"
     date = datetime.date(2027, 1, 8)
     status = EventStatus.PUBLISHED
+
+    @factory.post_generation
+    def create_assignments(self, *args):
+        work = UnitOfWork(self.org_id)
+        record_assignments(work, self.assignee_ids, self.id, self.project_id)
+        work.flush_writes()
 
 
 class PlannedSampleFactory(DjangoModelFactory):

@@ -108,9 +108,13 @@ def filter_cooler(cooler_ids: TargetIds | QuerySet[Cooler, Any]) -> Filters:
     }
 
 
+def select_sealed_codes(seals: QuerySet[Seal]) -> QuerySet[Seal, Any]:
+    return seals.values_list(Func("bottle_codes", function="unnest", output_field=CharField()))
+
+
 def filter_seal_contents(seal_ids: TargetIds) -> Filters:
     seals = Seal.objects.filter(id__in=seal_ids)
-    codes = seals.values_list(Func("bottle_codes", function="unnest", output_field=CharField()))
+    codes = select_sealed_codes(seals)
     samples = Sample.objects.filter(
         org__in=seals.values("org_id"), project__in=seals.values("project_id"), code__in=codes
     )

@@ -7,9 +7,10 @@ from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
 
 from accounts.models import Role, User
 from accounts.permissions import MANAGER_ROLES, get_org_id
-from custody.models import Cooler, CoolerStatus, Seal, TransferOffer
+from custody.models import Cooler, CoolerStatus, CustodyEvent, CustodyEventType, Seal, TransferOffer
 from fieldwork.models import Reading, Sample
 from projects.models import OPEN_EVENT_STATUSES, EventStatus, Project, SamplingEvent
+from sync.access.contents import select_sealed_codes
 from sync.models import GrantKind
 
 # Maps a grant's kind and target id to the version of its contents.
@@ -35,6 +36,19 @@ def list_handled_coolers(user: User) -> list[Cooler]:
     offers = TransferOffer.objects.filter(cooler=OuterRef("id"), to_user=user, cancelled_at=None)
     coolers = Cooler.objects.filter(org_id=get_org_id(user), status__in=UNRECEIVED_STATUSES)
     return list(coolers.filter(Q(custodian=user) | Q(created_by=user) | Exists(offers)))
+
+
+def select_packed_samples(user: User, coolers: list[Cooler]) -> QuerySet[Sample]:
+    """Omits a bottle that only `user` has listed, by its code alone: codes can be guessed."""
+    cooler_ids = [str(cooler.id) for cooler in coolers]
+    events = CustodyEvent.objects
+    packings = events.filter(type=CustodyEventType.PACKED, details__coolerId__in=cooler_ids)
+    own_events = events.filter(subject_id__in=cooler_ids, from_user=user)
+    other_seals = Seal.objects.filter(cooler__in=cooler_ids).exclude(id__in=own_events)
+    return Sample.objects.filter(
+        Q(id__in=packings.values("subject_id")) | Q(code__in=select_sealed_codes(other_seals)),
+        id__in=[sample_id for cooler in coolers for sample_id in cooler.sample_ids],
+    )
 
 
 def list_retained_set_ids(user: User, assigned_event_ids: list[UUID]) -> set[UUID]:
@@ -82,8 +96,7 @@ def get_technician_entitlements(user: User) -> Entitlements:
     project_id_by_event_id = dict(events.values_list("id", "project_id"))
     event_ids = list(project_id_by_event_id)
     coolers = list_handled_coolers(user)
-    packed_ids = [sample_id for cooler in coolers for sample_id in cooler.sample_ids]
-    packed_samples = Sample.objects.filter(id__in=packed_ids).exclude(event__in=event_ids)
+    packed_samples = select_packed_samples(user, coolers).exclude(event__in=event_ids)
     project_ids = set(project_id_by_event_id.values())
     other_coolers = [cooler for cooler in coolers if cooler.project_id not in project_ids]
     return {

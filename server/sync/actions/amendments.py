@@ -1,6 +1,7 @@
 """Voids bottles and corrects their time. Each amendment is a new custody event."""
 
 from datetime import datetime
+from uuid import UUID
 
 from rest_framework import serializers
 
@@ -11,8 +12,10 @@ from changes.unit_of_work import UnitOfWork
 from common.errors import InvalidError
 from common.serializers import ApiSerializer
 from custody.chain.appending import append_event, list_event_references
+from custody.models import CustodyEvent
 from custody.serializers.events import CorrectedEventSerializer, RejectedEventSerializer
 from fieldwork.models import Sample
+from projects.assignments import check_assignment
 from sync.actions.collection import MAX_BOTTLES_PER_COLLECTION
 
 
@@ -35,10 +38,20 @@ def list_references(data: ActionData) -> list[Reference]:
     ]
 
 
+def get_corrected_event_id(event: ActionData) -> UUID:
+    return UUID(event["details"]["correctedEventId"])
+
+
+def list_correction_references(data: ActionData) -> list[Reference]:
+    corrected_ids = map(get_corrected_event_id, data["events"])
+    return [*list_references(data), *((CustodyEvent, event_id) for event_id in corrected_ids)]
+
+
 def append_amendment(work: UnitOfWork, author: User, event: ActionData) -> Sample:
     if not event["note"].strip():
         raise InvalidError(f"note of event {event['id']} must give the reason.")
     sample = work.get_record(Sample, event["subject_id"])
+    check_assignment(work, author, sample.project_id)
     append_event(work, author, sample, event)
     return sample
 
@@ -51,8 +64,13 @@ def void_samples(work: UnitOfWork, author: User, data: ActionData) -> None:
         work.update_record(append_amendment(work, author, event), void_reason=event["note"])
 
 
-@register_action("correctSampleTimes", CorrectSampleTimesSerializer, FIELD_ROLES, list_references)
+@register_action(
+    "correctSampleTimes", CorrectSampleTimesSerializer, FIELD_ROLES, list_correction_references
+)
 def correct_sample_times(work: UnitOfWork, author: User, data: ActionData) -> None:
     for event in data["events"]:
+        corrected_event = work.get_record(CustodyEvent, get_corrected_event_id(event))
+        if corrected_event.subject_id != event["subject_id"]:
+            raise InvalidError(f"correctedEventId of event {event['id']} has another subject.")
         collected_at = datetime.fromisoformat(event["details"]["newValue"])
         work.update_record(append_amendment(work, author, event), collected_at=collected_at)

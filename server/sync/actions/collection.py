@@ -13,11 +13,13 @@ from common.errors import InvalidError
 from common.limits import MAX_TEXT_LENGTH
 from common.serializers import ApiSerializer, RecordSerializer
 from custody.chain.appending import append_collected_event
+from custody.models import Cooler
 from custody.serializers.events import CollectedEventSerializer
 from fieldwork.actions.visits import derive_visit_id, upsert_visit
 from fieldwork.models import LocationVisit, Sample, SampleSet
 from fieldwork.references import get_event_location
 from projects.actions.planned_samples import BLANK_QC_TYPES
+from projects.assignments import get_assigned_event
 from projects.models import Location, PlannedSample, SamplingEvent
 
 MAX_BOTTLES_PER_COLLECTION = 500
@@ -71,6 +73,7 @@ def list_references(data: ActionData) -> list[Reference]:
         references.append((Location, get_location_id(set_data)))
         references += [(SampleSet, set_id) for set_id in set_ids]
         references += [(PlannedSample, item["planned_sample_id"]) for item in set_data["bottles"]]
+        references += [(Cooler, item["event"]["subject_id"]) for item in set_data["bottles"]]
     if "unstable_reason" in data:
         visit_id = derive_visit_id(data["event_id"], get_location_id(data["sets"][0]))
         references.append((LocationVisit, visit_id))
@@ -140,7 +143,7 @@ def insert_bottle(work: UnitOfWork, author: User, sample_set: SampleSet, data: A
 
 @register_action("collectSamples", CollectSamplesSerializer, FIELD_ROLES, list_references)
 def collect_samples(work: UnitOfWork, author: User, data: ActionData) -> None:
-    event = work.get_record(SamplingEvent, data["event_id"])
+    event = get_assigned_event(work, author, data["event_id"])
     for set_data in data["sets"]:
         sample_set = work.find_record(SampleSet, set_data["id"]) or insert_set(
             work, event, set_data

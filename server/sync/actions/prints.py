@@ -11,6 +11,7 @@ from common.errors import InvalidError
 from common.serializers import RecordSerializer
 from custody.models import Cooler
 from fieldwork.models import LabelPrint, Sample
+from projects.assignments import check_assignment
 
 MAX_LABEL_COUNT = 1000
 
@@ -55,10 +56,12 @@ def resolve_project_id(work: UnitOfWork, label: ActionData) -> UUID:
 @register_action("logPrints", LogPrintsSerializer, FIELD_ROLES, list_print_references)
 def log_prints(work: UnitOfWork, author: User, data: ActionData) -> None:
     for label in data["labels"]:
+        project_id = resolve_project_id(work, label)
+        check_assignment(work, author, project_id)
         work.insert_record(
             LabelPrint,
             **label,
-            project_id=resolve_project_id(work, label),
+            project_id=project_id,
             method=data["method"],
             printer_name=data["printer_name"],
             printed_at=data["printed_at"],

@@ -8,12 +8,15 @@ from django.shortcuts import get_object_or_404
 from accounts.models import Role, User
 from accounts.services.email_codes import consume_code, deliver_code
 from accounts.services.mail import send_account_email
+from accounts.services.request_limits import count_request
 from common.errors import ApiError, ForbiddenError
 from custody.actions.receipts import check_offer_recipient
 from custody.models import CustodyEvent, CustodyEventType, Seal, TransferOffer
 from sync.handover.tokens import issue_handover_token
 from sync.push.batches import store_items
 from sync.reconciliation import reconcile_organization
+
+MAX_HANDOVER_CODES_PER_HOUR = 50
 
 
 def check_not_cancelled(offer: TransferOffer) -> None:
@@ -43,6 +46,9 @@ def send_handover_code(holder: User, offer_id: UUID, recipient_id: UUID) -> None
         context = {"code": code, "holder_name": holder.display_name, "seal_code": offer.seal_code}
         send_account_email(recipient.email, "Your hand-over code", "sync/handover_code", context)
 
+    # `deliver_code` counts per offer, and a holder can make any number of offers.
+    counter_key = f"handover:{holder.id}:{recipient.id}"
+    count_request(counter_key, MAX_HANDOVER_CODES_PER_HOUR, "too_many_codes")
     deliver_code(derive_code_key(offer, recipient), send_email)
 
 
