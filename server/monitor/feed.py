@@ -31,7 +31,6 @@ from projects.models import Project
 Entry = dict[str, Any]
 Entries = QuerySet[Any, Any]
 
-FIELD_RECORD_NAMES = ("event_id", "location_id", *POSITION_FIELD_NAMES)
 COOLER_EVENT_TYPES = ("sealed", "shipped", "relinquished_received", "lab_received", "rejected")
 # An entry that groups several rows has the id of one of them.
 GROUP_ID = Min(Cast("id", TextField()))
@@ -41,6 +40,26 @@ def build_search_text(keywords: str, *values: str | Expression) -> Func:
     """`keywords` are the words that the app shows for every entry of one kind."""
     parts = (Value(" "), Value(keywords), *values)
     return Func(*parts, function="concat_ws", output_field=TextField())
+
+
+def attach_search_text(rows: Entries, text: Func) -> Entries:
+    entries: Entries = rows.alias(search_text=text)
+    return entries
+
+
+def select_columns(records: QuerySet[Any], prefix: str, *names: str, **columns: F) -> Entries:
+    """`prefix` names the time and author fields, such as `taken` for `taken_at` and `taken_by`."""
+    rows: Entries = records.values(
+        "event_id",
+        "location_id",
+        *POSITION_FIELD_NAMES,
+        *names,
+        time=F(f"{prefix}_at"),
+        user_name=F(f"{prefix}_by__display_name"),
+        location_name=F("location__name"),
+        **columns,
+    )
+    return rows
 
 
 def select_collections(project: Project, event_ids: list[UUID]) -> Entries:
@@ -54,7 +73,7 @@ def select_collections(project: Project, event_ids: list[UUID]) -> Entries:
         "analyses",
     )
     # The second condition keeps the join from scanning every sample set.
-    return (
+    rows = (
         Sample.objects.filter(event__in=event_ids, sample_set__event__in=event_ids)
         .values(
             "sample_set_id",
@@ -71,8 +90,8 @@ def select_collections(project: Project, event_ids: list[UUID]) -> Entries:
             analysis_lists=JSONBAgg("analyses", order_by="sequence"),
             voided_count=Count("id", filter=~Q(void_reason="")),
         )
-        .alias(search_text=StringAgg(text, " "))
     )
+    return attach_search_text(rows, StringAgg(text, " "))
 
 
 def select_readings(project: Project, event_ids: list[UUID]) -> Entries:
@@ -81,77 +100,47 @@ def select_readings(project: Project, event_ids: list[UUID]) -> Entries:
         "readings", purge_keywords, "user_name", "location_name", "parameter", "source"
     )
     measurement = JSONObject(parameter="parameter", value="value", unit="unit", source="source")
-    return (
-        Reading.objects.filter(event__in=event_ids, void_reason="")
-        .values(
-            *FIELD_RECORD_NAMES,
-            "purge_row_id",
-            time=F("taken_at"),
-            user_name=F("taken_by__display_name"),
-            location_name=F("location__name"),
-        )
-        .annotate(entry_id=GROUP_ID, measurements=JSONBAgg(measurement, order_by="parameter"))
-        .alias(search_text=StringAgg(text, " "))
+    readings = Reading.objects.filter(event__in=event_ids, void_reason="")
+    rows = select_columns(readings, "taken", "purge_row_id").annotate(
+        entry_id=GROUP_ID, measurements=JSONBAgg(measurement, order_by="parameter")
     )
+    return attach_search_text(rows, StringAgg(text, " "))
 
 
 def select_photos(project: Project, event_ids: list[UUID]) -> Entries:
-    return (
-        Photo.objects.filter(event__in=event_ids, is_deleted=False)
-        .values(
-            *POSITION_FIELD_NAMES,
-            "caption",
-            entry_id=F("id"),
-            time=F("taken_at"),
-            user_name=F("taken_by__display_name"),
-            location_name=F("location__name"),
-        )
-        .alias(search_text=build_search_text("photos", "user_name", "location_name", "caption"))
-    )
+    text = build_search_text("photos", "user_name", "location_name", "caption")
+    photos = Photo.objects.filter(event__in=event_ids, is_deleted=False)
+    return attach_search_text(select_columns(photos, "taken", "caption", entry_id=F("id")), text)
 
 
 def select_visits(project: Project, event_ids: list[UUID]) -> Entries:
-    text_names = ("outcome", "outcome_reason", "observations")
-    return (
-        LocationVisit.objects.filter(event__in=event_ids)
-        .exclude(outcome=VisitOutcome.OPEN, observations="")
-        .values(
-            *FIELD_RECORD_NAMES,
-            *text_names,
-            entry_id=F("id"),
-            time=F("updated_at"),
-            user_name=F("updated_by__display_name"),
-            location_name=F("location__name"),
-        )
-        .alias(
-            search_text=build_search_text("observations", "user_name", "location_name", *text_names)
-        )
-    )
+    names = ("outcome", "outcome_reason", "observations")
+    text = build_search_text("observations", "user_name", "location_name", *names)
+    visits = LocationVisit.objects.filter(event__in=event_ids)
+    visits = visits.exclude(outcome=VisitOutcome.OPEN, observations="")
+    return attach_search_text(select_columns(visits, "updated", *names, entry_id=F("id")), text)
 
 
 def select_cooler_events(project: Project, event_ids: list[UUID]) -> Entries:
     codes = Sample.objects.filter(event__in=event_ids).values_list("code")
     seals = Seal.objects.filter(project=project, bottle_codes__overlap=codes)
     text_names = ("cooler_name", "type", "from_user_name", "to_user_name", "details__sealCode")
-    return (
-        CustodyEvent.objects.filter(
-            subject_id__in=seals.values("cooler_id"), type__in=COOLER_EVENT_TYPES
-        )
-        .values(
-            "type",
-            "lat",
-            "lon",
-            "accuracy_m",
-            is_low_accuracy=F("details__isLowAccuracy"),
-            entry_id=F("id"),
-            time=F("device_time"),
-            cooler_id=F("subject_id"),
-            cooler_name=Subquery(Cooler.objects.filter(id=OuterRef("subject_id")).values("name")),
-            from_user_name=F("from_user__display_name"),
-            to_user_name=F("to_user__display_name"),
-        )
-        .alias(search_text=build_search_text("coolers custody", *text_names))
+    rows = CustodyEvent.objects.filter(
+        subject_id__in=seals.values("cooler_id"), type__in=COOLER_EVENT_TYPES
+    ).values(
+        "type",
+        "lat",
+        "lon",
+        "accuracy_m",
+        is_low_accuracy=F("details__isLowAccuracy"),
+        entry_id=F("id"),
+        time=F("device_time"),
+        cooler_id=F("subject_id"),
+        cooler_name=Subquery(Cooler.objects.filter(id=OuterRef("subject_id")).values("name")),
+        from_user_name=F("from_user__display_name"),
+        to_user_name=F("to_user__display_name"),
     )
+    return attach_search_text(rows, build_search_text("coolers custody", *text_names))
 
 
 SELECTORS: dict[str, Callable[[Project, list[UUID]], Entries]] = {

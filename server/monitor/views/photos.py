@@ -65,7 +65,9 @@ class PhotoView(APIView):
     )
     def put(self, request: Request, photo_id: UUID) -> Response:
         """Stores the image of an `addPhoto` item that the same user pushed. It is repeatable."""
-        photo = store_image(get_request_user(request), photo_id, request.data.get("content", b""))
+        # An empty body skips the parser.
+        content = dict(request.data).get("content", b"")
+        photo = store_image(get_request_user(request), photo_id, content)
         return Response(UploadedPhotoSerializer(photo).data)
 
 

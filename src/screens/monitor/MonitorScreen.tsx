@@ -19,6 +19,7 @@ import { cleanText, matchesSearch } from '../../domain/text';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { useDatabaseQuery } from '../../store/useQuery';
 import { describeEntry, type FeedEntry } from './describeEntry';
+import { EventPicker } from './EventPicker';
 import { FeedRow } from './FeedRow';
 import { MonitorHeader } from './MonitorHeader';
 import { SiteSummary } from './SiteSummary';
@@ -43,6 +44,7 @@ export function MonitorScreen({ route }: ScreenProps<'Monitor'>): ReactNode {
   const [eventId, setEventId] = useState(route.params.eventId);
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [limit, setLimit] = useState(PAGE_SIZE);
   const search = cleanText(searchText?.slice(0, MAX_NAME_LENGTH) ?? '');
   const query = useMonitor(projectId, { eventId, search, limit });
@@ -72,54 +74,63 @@ export function MonitorScreen({ route }: ScreenProps<'Monitor'>): ReactNode {
   }
 
   return (
-    <ListScreen
-      header={<MonitorHeader project={overview.project} query={query} now={now} />}
-      query={query}
-      items={entries}
-      renderItem={(entry) => (
-        <FeedRow
-          entry={entry}
-          timeZone={overview.project.timeZone}
-          now={now}
-          isLast={entry === entries?.at(-1)}
+    <>
+      <ListScreen
+        header={<MonitorHeader project={overview.project} query={query} now={now} />}
+        query={query}
+        items={entries}
+        renderItem={(entry) => (
+          <FeedRow
+            entry={entry}
+            timeZone={overview.project.timeZone}
+            now={now}
+            isLast={entry === entries?.at(-1)}
+          />
+        )}
+        emptyState={emptyState}
+        onEndReached={loadMoreEntries}
+        onRefresh={query.refetch}
+      >
+        {searchText !== null && (
+          <View className="flex-row gap-2">
+            <View className="flex-1">
+              <SearchField label={t('monitor.searchHint')} autoFocus onSearch={setSearchText} />
+            </View>
+            <Button variant="link" label={t('common.cancel')} onPress={() => setSearchText(null)} />
+          </View>
+        )}
+        {searchText === null && snapshot?.progress && (
+          <>
+            <SiteSummary
+              overview={overview}
+              snapshot={snapshot}
+              now={now}
+              canSelectEvent={!query.error}
+              onEventPress={() => setIsPickerOpen(true)}
+            />
+            <View className="-my-3 -mr-3">
+              <SectionTitle
+                title={t('monitor.latest')}
+                trailing={
+                  <IconButton
+                    icon={Search}
+                    label={t('monitor.search')}
+                    isPlain
+                    onPress={() => setSearchText('')}
+                  />
+                }
+              />
+            </View>
+          </>
+        )}
+      </ListScreen>
+      {isPickerOpen && overview.event && (
+        <EventPicker
+          event={overview.event}
+          onSelect={setEventId}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
-      emptyState={emptyState}
-      onEndReached={loadMoreEntries}
-      onRefresh={query.refetch}
-    >
-      {searchText !== null && (
-        <View className="flex-row gap-2">
-          <View className="flex-1">
-            <SearchField label={t('monitor.searchHint')} autoFocus onSearch={setSearchText} />
-          </View>
-          <Button variant="link" label={t('common.cancel')} onPress={() => setSearchText(null)} />
-        </View>
-      )}
-      {searchText === null && snapshot?.progress && (
-        <>
-          <SiteSummary
-            overview={overview}
-            snapshot={snapshot}
-            now={now}
-            canSelectEvent={!query.error}
-            onSelectEvent={setEventId}
-          />
-          <View className="-my-3 -mr-3">
-            <SectionTitle
-              title={t('monitor.latest')}
-              trailing={
-                <IconButton
-                  icon={Search}
-                  label={t('monitor.search')}
-                  isPlain
-                  onPress={() => setSearchText('')}
-                />
-              }
-            />
-          </View>
-        </>
-      )}
-    </ListScreen>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -9,7 +9,6 @@ import { SiteMap } from '../../components/map/SiteMap';
 import { useAppNavigation } from '../../components/navigation/useAppNavigation';
 import type { MonitorSnapshot, SiteOverview } from '../../database/monitor';
 import { describeAge } from './describeAge';
-import { EventPicker } from './EventPicker';
 import { StatTile } from './StatTile';
 
 interface SiteSummaryProps {
@@ -18,7 +17,7 @@ interface SiteSummaryProps {
   now: Date;
   /** False while the server cannot be reached. */
   canSelectEvent: boolean;
-  onSelectEvent(eventId: string | undefined): void;
+  onEventPress(): void;
 }
 
 /** The map, the progress and the crew of one event. */
@@ -27,11 +26,10 @@ export function SiteSummary({
   snapshot,
   now,
   canSelectEvent,
-  onSelectEvent,
+  onEventPress,
 }: SiteSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { project, event, progress, reviewCount } = overview;
   const pins = useMemo(
     () => progress?.locations.map(({ location, status }) => ({ ...location, status })) ?? [],
@@ -71,7 +69,7 @@ export function SiteSummary({
           aria-label={t('monitor.changeEvent', { name: event.name })}
           hitSlop={12}
           disabled={!canSelectEvent}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={() => onEventPress()}
           className="max-w-full active:opacity-70"
         >
           <Chip tone="brand" icon={canSelectEvent ? ChevronDown : undefined} label={event.name} />
@@ -88,13 +86,6 @@ export function SiteSummary({
           />
         ))}
       </ChipRow>
-      {isPickerOpen && (
-        <EventPicker
-          event={event}
-          onSelect={onSelectEvent}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </>
   );
 }
