@@ -11,3 +11,17 @@ MAX_JSON_BODY_BYTES = 2 * 2**20
 # A photo or a location file.
 MAX_FILE_BODY_BYTES = 10 * 2**20
 MAX_JSON_DEPTH = 16
+MAX_PHOTO_SIDE_PX = 2048
+# Near year 1 or 9999, converting to a project's zone or adding a hold time overflows.
+MIN_YEAR = 1900
+MAX_YEAR = 2999
+
+# No JSON Schema keyword expresses these, so the OpenAPI file lists them under `info.x-limits`.
+PUBLISHED_LIMITS = {
+    "maxJsonBodyBytes": MAX_JSON_BODY_BYTES,
+    "maxFileBodyBytes": MAX_FILE_BODY_BYTES,
+    "maxJsonDepth": MAX_JSON_DEPTH,
+    "maxPhotoSidePx": MAX_PHOTO_SIDE_PX,
+    "minYear": MIN_YEAR,
+    "maxYear": MAX_YEAR,
+}

@@ -9,6 +9,7 @@ from typing import Any, ClassVar
 from django.db import models
 from rest_framework import serializers
 
+from common.limits import MAX_YEAR, MIN_YEAR
 from common.times import format_utc_time
 
 Fields = dict[str, "serializers.Field[Any, Any, Any, Any]"]
@@ -17,8 +18,7 @@ Fields = dict[str, "serializers.Field[Any, Any, Any, Any]"]
 class UtcDateTimeField(serializers.DateTimeField):
     def to_internal_value(self, value: datetime | str) -> datetime:
         time = super().to_internal_value(value)
-        # Near year 1 or 9999, converting to a project's zone or adding a hold time overflows.
-        if not 1900 <= time.year <= 2999:
+        if not MIN_YEAR <= time.year <= MAX_YEAR:
             self.fail("overflow")
         return time
 

@@ -6,7 +6,7 @@ from typing import Any
 
 import environ
 
-from common.limits import MAX_FILE_BODY_BYTES
+from common.limits import MAX_FILE_BODY_BYTES, PUBLISHED_LIMITS
 
 env = environ.Env()
 
@@ -84,6 +84,7 @@ SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=90)}
 SPECTACULAR_SETTINGS = {
     "TITLE": "Vialtrail API",
     "VERSION": "1.0.0",
+    "EXTENSIONS_INFO": {"x-limits": PUBLISHED_LIMITS},
     "COMPONENT_SPLIT_REQUEST": True,
     # Without the default hook, enums stay inline and need no generated names.
     "POSTPROCESSING_HOOKS": ["drf_spectacular.hooks.postprocess_schema_enum_id_removal"],

@@ -5,16 +5,16 @@ from io import BytesIO
 from PIL import Image, ImageOps
 
 from common.errors import ApiError
+from common.limits import MAX_PHOTO_SIDE_PX
 
-MAX_SIDE_PX = 2048
 THUMBNAIL_SIDE_PX = 512
 
 
 def check_image(content: bytes) -> None:
     try:
         with Image.open(BytesIO(content), formats=["JPEG"]) as image:
-            if max(image.size) > MAX_SIDE_PX:
-                message = f"The image size {image.size} has a side over {MAX_SIDE_PX} px."
+            if max(image.size) > MAX_PHOTO_SIDE_PX:
+                message = f"The image size {image.size} has a side over {MAX_PHOTO_SIDE_PX} px."
                 raise ApiError(400, "photo_invalid", message)
             # A truncated file passes `verify`; only decoding it fails.
             image.load()
