@@ -32,8 +32,16 @@ export async function createOrganization(server = getSharedServer()) {
   });
   await syncPhones(owner);
 
+  const memberCounts = { owner: 1, pm: 0, tech: 0, courier: 0, lab: 0 };
+
+  /** Two members cannot share a name. */
+  function buildDefaultName(role: Role) {
+    const number = ++memberCounts[role];
+    return number > 1 ? `${DEFAULT_NAMES[role]} ${number}` : DEFAULT_NAMES[role];
+  }
+
   /** Invites a user and signs them in. Only the new phone and the owner's have synced since. */
-  async function addMember(role: Role, displayName = DEFAULT_NAMES[role], labId = lab.id) {
+  async function addMember(role: Role, displayName = buildDefaultName(role), labId = lab.id) {
     const email = buildEmail(displayName);
     const path = { org_id: owner.getSession().account.orgId! };
     await unwrapReply(

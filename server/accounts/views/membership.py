@@ -6,7 +6,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
-from accounts.permissions import get_org_id
 from accounts.selectors import select_received_invitations
 from accounts.serializers.membership import (
     CreateOrganizationSerializer,
@@ -15,8 +14,7 @@ from accounts.serializers.membership import (
     ReceivedInvitationSerializer,
 )
 from accounts.serializers.sessions import AccountSerializer
-from accounts.services.membership import accept_invitation, create_organization
-from changes.unit_of_work import open_unit_of_work
+from accounts.services.membership import accept_invitation, create_organization, rename_member
 from common.serializers import validate_input
 from common.views import describe_endpoint
 
@@ -33,8 +31,7 @@ class ProfileView(APIView):
     @describe_endpoint("updateProfile", request=ProfileSerializer, response=AccountSerializer)
     def put(self, request: Request) -> Response:
         user = get_request_user(request)
-        with open_unit_of_work(get_org_id(user), user.id) as work:
-            work.update_record(user, **validate_input(ProfileSerializer, request.data))
+        rename_member(user, **validate_input(ProfileSerializer, request.data))
         return Response(AccountSerializer(user).data)
 
 

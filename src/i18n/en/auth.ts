@@ -64,6 +64,8 @@ export const auth = {
     code_locked: 'Too many wrong codes. Ask for a new one.',
     email_refused: 'Email cannot be delivered to this address. Check its spelling.',
     mail_unavailable: 'The email could not be sent. Try again in a few minutes.',
+    member_name_in_use:
+      'A colleague has this name. Add an initial, so that custody forms tell you apart.',
     new_organizations_disabled:
       'This server does not allow new organizations. Ask the owner of your team for an invitation.',
     pin_incorrect: 'That PIN is not right. Try again.',
