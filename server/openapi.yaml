@@ -2,6 +2,13 @@ openapi: 3.0.3
 info:
   title: Vialtrail API
   version: 1.0.0
+  x-limits:
+    maxJsonBodyBytes: 2097152
+    maxFileBodyBytes: 10485760
+    maxJsonDepth: 16
+    maxPhotoSidePx: 2048
+    minYear: 1900
+    maxYear: 2999
 paths:
   /auth/code:
     post:
@@ -8845,6 +8852,7 @@ components:
           items:
             $ref: '#/components/schemas/PurgeCriterionRequest'
           nullable: true
+          maxItems: 32
         archived:
           type: boolean
       required:
