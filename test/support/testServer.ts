@@ -18,9 +18,11 @@ export interface ServerAddresses {
   databaseUrl: string;
 }
 
-/** Starts the real server on an empty database, with an inbox and a media directory of its own. */
-export async function startTestServer(extraEnvironment: Environment = {}) {
-  const databaseUrl = buildTemporaryDatabaseUrl();
+/** Starts the real server with a database, an inbox and a media directory of its own. */
+export async function startTestServer(
+  extraEnvironment: Environment = {},
+  databaseUrl = buildTemporaryDatabaseUrl(),
+) {
   await createDatabase(databaseUrl);
   await migrateDatabase(databaseUrl);
   const inbox = await startInbox();
