@@ -21,7 +21,7 @@ export const lab = {
   problemBottles: 'Bottles with a problem',
   receive: 'Receive',
   receiveTitle: 'Receive cooler',
-  receivedMessage: 'The receipt is saved and completes the chain of custody.',
+  receivedMessage: 'The receipt is saved in the chain of custody.',
   receivedTitle: 'Cooler received',
   rejection: {
     broken: 'Broken',

@@ -6,7 +6,7 @@ import type { CustodyEvent } from '../../records';
 import { type Html, html, type HtmlValue } from '../html';
 import { renderTable } from '../report';
 import { isSourceHidden } from './blinding';
-import { formatFormTime, renderPosition, renderTableTitle } from './formatting';
+import { formatFormTime, renderPosition, renderSectionTitle } from './formatting';
 
 function listFactCells(event: CustodyEvent, timeZone: string): HtmlValue[] {
   const relinquishment =
@@ -45,5 +45,10 @@ export function renderEventTable(record: CustodyRecord): Html {
   const headings = (['number', 'event', 'details', 'timeAndPosition', 'hash'] as const).map((key) =>
     t(`custody.form.${key}`),
   );
-  return renderTable(headings, rows, 'events', renderTableTitle(t('custody.form.events'), record));
+  return renderTable(
+    headings,
+    rows,
+    'events',
+    renderSectionTitle(t('custody.form.events'), record),
+  );
 }

@@ -30,7 +30,7 @@ export function formatAnswer(isTrue: boolean): string {
   return t(isTrue ? 'lab.yes' : 'lab.no');
 }
 
-/** A table's title row repeats on each page, so it also identifies a page that comes loose. */
-export function renderTableTitle(title: string, { code, project }: CustodyRecord): Html {
+/** Includes the record's code and project, so that every page identifies its form. */
+export function renderSectionTitle(title: string, { code, project }: CustodyRecord): Html {
   return html`${title} <span class="muted">${joinDetails(code, project?.name)}</span>`;
 }

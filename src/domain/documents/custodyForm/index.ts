@@ -15,7 +15,7 @@ import { compareNames, joinDetails } from '../../text';
 import { Html, html } from '../html';
 import { buildReport, renderFields } from '../report';
 import { renderEventTable } from './eventTable';
-import { formatAnswer, formatFormTime, renderFlagged } from './formatting';
+import { formatAnswer, formatFormTime, renderFlagged, renderSectionTitle } from './formatting';
 import { renderSampleTables } from './sampleTables';
 import { renderTransferTable } from './transferTable';
 
@@ -126,11 +126,11 @@ export function buildCustodyForm(record: CustodyRecord, currentTime: Date): stri
     body: html`${renderProjectFields(record)} ${renderSampleTables(record)}
       <section>${renderTransferTable(record)}</section>
       <section>
-        <h2>${t('custody.form.receipt')}</h2>
+        <h2 class="title">${renderSectionTitle(t('custody.form.receipt'), record)}</h2>
         ${renderReceiptFields(record)}
       </section>
       <section>
-        <h2>${t('custody.form.verification')}</h2>
+        <h2 class="title">${renderSectionTitle(t('custody.form.verification'), record)}</h2>
         ${renderVerification(record)}
       </section>
       ${renderEventTable(record)}`,

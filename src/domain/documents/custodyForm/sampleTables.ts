@@ -14,7 +14,7 @@ import { formatInZone, formatTime } from '../../times';
 import { type Html, html, type HtmlValue } from '../html';
 import { renderTable } from '../report';
 import { isSourceHidden } from './blinding';
-import { renderTableTitle } from './formatting';
+import { renderSectionTitle } from './formatting';
 
 /** Further analyses continue in another table. */
 const MAX_COLUMN_COUNT = 9;
@@ -85,7 +85,7 @@ function renderSampleTable(record: CustodyRecord, columns: AnalysisColumn[], tit
     [...headings, ...columns.map(renderColumnHeading)],
     rows,
     'samples',
-    renderTableTitle(title, record),
+    renderSectionTitle(title, record),
   );
 }
 

@@ -6,7 +6,7 @@ import { getEventAuthor } from '../../custody/events';
 import type { CustodyEvent } from '../../records';
 import { type Html, html, type HtmlValue } from '../html';
 import { renderTable } from '../report';
-import { formatFormTime, renderFlagged, renderTableTitle } from './formatting';
+import { formatFormTime, renderFlagged, renderSectionTitle } from './formatting';
 
 const BLANK_CELLS = [null, null];
 
@@ -73,6 +73,6 @@ export function renderTransferTable(record: CustodyRecord): Html {
     headings,
     record.overview?.receipt ? rows : [...rows, [...BLANK_CELLS, ...BLANK_CELLS]],
     'transfers',
-    renderTableTitle(t('custody.form.transfers'), record),
+    renderSectionTitle(t('custody.form.transfers'), record),
   );
 }
