@@ -2,7 +2,12 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import type { Haptics } from './Haptics';
 
+/** Feedback is optional, so a failure is ignored. */
+function sendFeedback(type: NotificationFeedbackType): void {
+  notificationAsync(type).catch(() => undefined);
+}
+
 export const expoHaptics: Haptics = {
-  signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
-  signalError: () => void notificationAsync(NotificationFeedbackType.Error),
+  signalSuccess: () => sendFeedback(NotificationFeedbackType.Success),
+  signalError: () => sendFeedback(NotificationFeedbackType.Error),
 };

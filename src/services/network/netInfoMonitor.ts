@@ -6,6 +6,14 @@ import type { NetworkMonitor } from './NetworkMonitor';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const netInfoMonitor: NetworkMonitor = {
-  watchConnection: (listener) =>
-    NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  watchConnection(listener) {
+    let previousKey = '';
+    // NetInfo also reports signal strength, and a sync for each report would bypass the backoff.
+    return NetInfo.addEventListener(({ isConnected, isInternetReachable, type }) => {
+      const key = [isConnected, Boolean(isInternetReachable), type].join();
+      if (key === previousKey) return;
+      previousKey = key;
+      listener(isConnected !== false);
+    });
+  },
 };

@@ -9,9 +9,16 @@ jest.mock('expo-image-manipulator', () => ({
 
 /** `width` and `height` are those after the library has applied the EXIF orientation. */
 function mockImage(width: number, height: number) {
+  const release = jest.fn();
   const context = {
+    release,
     resize: jest.fn().mockReturnThis(),
-    renderAsync: async () => ({ width, height, saveAsync: async () => ({ uri: 'encoded.jpg' }) }),
+    renderAsync: async () => ({
+      width,
+      height,
+      release,
+      saveAsync: async () => ({ uri: 'encoded.jpg' }),
+    }),
   };
   (ImageManipulator.manipulate as jest.Mock).mockReturnValue(context);
   return context;
@@ -30,4 +37,10 @@ test('a small image is encoded again without being enlarged', async () => {
   const { resize } = mockImage(600, 800);
   expect(await expoImageResizer.resizeImage('source.png', 2048)).toBe('encoded.jpg');
   expect(resize).not.toHaveBeenCalled();
+});
+
+test('the context and both bitmaps are released', async () => {
+  const { release } = mockImage(4032, 3024);
+  await expoImageResizer.resizeImage('source.heic', 2048);
+  expect(release).toHaveBeenCalledTimes(3);
 });
