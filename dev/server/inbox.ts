@@ -5,12 +5,13 @@ import { SMTPServer } from 'smtp-server';
 import type { InboxMessage } from '../logins/inboxClient';
 import { listenOnLoopback, LOOPBACK_HOST } from './loopback';
 
-const LOCAL_ORIGIN_PATTERN = /^http:\/\/(([\w-]+\.)?localhost|127\.0\.0\.1):\d+$/;
+const LOCAL_ORIGIN_PATTERN = /^http:\/\/(([\w-]+\.)*localhost|127\.0\.0\.1):\d+$/;
 
 export interface Inbox {
   smtpUrl: string;
   /** Lists the messages as JSON, newest first. `?to=` selects one recipient. */
   httpUrl: string;
+  clearMessages(): void;
   stop(): void;
 }
 
@@ -53,6 +54,7 @@ export async function startInbox(
   return {
     smtpUrl: `smtp://${LOOPBACK_HOST}:${await listenOnLoopback(smtpServer.server)}`,
     httpUrl: `http://${LOOPBACK_HOST}:${await listenOnLoopback(httpServer, httpPort)}`,
+    clearMessages: () => void messages.splice(0),
     stop() {
       smtpServer.close();
       httpServer.close();

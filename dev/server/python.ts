@@ -12,6 +12,7 @@ function getPythonPath(): string {
   process.env.VIALTRAIL_PYTHON ??= execFileSync('poetry', ['env', 'info', '--executable'], {
     cwd: SERVER_DIRECTORY,
     encoding: 'utf8',
+    stdio: 'pipe',
   }).trim();
   return process.env.VIALTRAIL_PYTHON;
 }
@@ -25,6 +26,17 @@ function buildOptions(environment: Environment): { cwd: string; env: NodeJS.Proc
   return { cwd: SERVER_DIRECTORY, env };
 }
 
+function describeFailure(error: Error & { stderr?: string }): string {
+  if (error.message.includes('poetry ENOENT')) {
+    return 'Poetry is not on PATH. Install Poetry 2, then run: poetry -C server install';
+  }
+  if (/poetry env info|ENOENT|ModuleNotFoundError/.test(error.message)) {
+    const reason = error.message.trim().split('\n').at(-1);
+    return `The server's packages are missing. Run: poetry -C server install (${reason})`;
+  }
+  return error.stderr?.trim() || error.message;
+}
+
 /** Runs the server's Python in `server/` and returns its standard output. */
 export async function runPython(
   pythonArguments: string[],
@@ -34,16 +46,19 @@ export async function runPython(
     return (await promisify(execFile)(getPythonPath(), pythonArguments, buildOptions(environment)))
       .stdout;
   } catch (error) {
-    throw new Error((error as { stderr?: string }).stderr?.trim() || String(error), {
-      cause: error,
-    });
+    throw new Error(describeFailure(error as Error), { cause: error });
   }
 }
 
-export function spawnPython(pythonArguments: string[], environment: Environment): ChildProcess {
+/** `output` is a file descriptor. */
+export function spawnPython(
+  pythonArguments: string[],
+  environment: Environment,
+  output: number | 'inherit' = 'inherit',
+): ChildProcess {
   return spawn(getPythonPath(), pythonArguments, {
     ...buildOptions(environment),
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', output, output],
   });
 }
 
