@@ -33,6 +33,8 @@ class Page:
 
     def add_records(self, table: Table, ids: Collection[UUID], held_ids: Collection[UUID]) -> None:
         """Adds the visible rows among `ids`, and a tombstone for each other one in `held_ids`."""
+        if not ids:
+            return
         rows = table.read_rows(self.visibility.select_rows(table.model).filter(id__in=ids))
         hidden_ids = set(held_ids) - {row["id"] for row in rows}
         if rows:
