@@ -2,8 +2,9 @@ import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 
-import { App } from '../../src/App';
-import { createPreviewServices } from './services/createPreviewServices';
+import { PANEL_ORIGIN } from './addresses';
+import { Device } from './device/Device';
+import { Panel } from './panel/Panel';
 
 const FONTS = {
   'PlusJakartaSans-Medium': require('../../assets/fonts/PlusJakartaSans-Medium.ttf'),
@@ -12,11 +13,12 @@ const FONTS = {
   'JetBrainsMono-Bold': require('../../assets/fonts/JetBrainsMono-Bold.ttf'),
 };
 
-globalThis.previewServices = createPreviewServices();
+const isBareApp = new URLSearchParams(location.search).has('app');
 
 function Preview(): ReactNode {
   const [areFontsLoaded] = useFonts(FONTS);
-  return areFontsLoaded && <App services={previewServices} />;
+  return areFontsLoaded && (isBareApp ? <Device /> : <Panel />);
 }
 
-registerRootComponent(Preview);
+if (isBareApp || location.origin === PANEL_ORIGIN) registerRootComponent(Preview);
+else location.replace(PANEL_ORIGIN + location.hash);

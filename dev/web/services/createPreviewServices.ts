@@ -4,7 +4,7 @@ import type { DeviceServices } from '../../../src/services/DeviceServices';
 import type { SecureStore } from '../../../src/services/secureStore/SecureStore';
 import { expoDatabases } from '../../../src/services/sqlite/expoDatabases';
 import { createPortableFakes } from '../../../test/fakes/portableServices';
-import { API_PORT } from '../../ports';
+import { API_URL } from '../addresses';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFilePicker, browserFileSharer, browserFileStore } from './browserFiles';
 import { BrowserMapView } from './BrowserMapView';
@@ -26,8 +26,7 @@ const browserSecureStore: SecureStore = {
 };
 
 export function createPreviewServices(): PreviewServices {
-  const apiUrl = localStorage.getItem('apiUrl') ?? `http://127.0.0.1:${API_PORT}`;
-  const fakes = createPortableFakes(createServerConnection(apiUrl), browserFileStore, drawPhoto);
+  const fakes = createPortableFakes(createServerConnection(API_URL), browserFileStore, drawPhoto);
   setInterval(fakes.location.emitFix, GPS_INTERVAL_MS);
   return {
     ...fakes,
