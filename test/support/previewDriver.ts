@@ -1,13 +1,14 @@
-import { type Browser, expect, type Page } from '@playwright/test';
+import { type Browser, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 
 import { TEST_PIN } from '../../dev/logins/signIn';
 import type { Phone } from './phone';
+import { DEFAULT_VIEWPORT, saveScreenshots } from './previewScreenshots';
 import { getSharedServer } from './testServer';
 
 type Name = string | RegExp;
 
 const PRESSABLE_ROLES = ['button', 'tab', 'radio', 'checkbox'] as const;
-const VIEWPORT_NAME = process.env.VIEWPORT ?? '390x844';
+const PIXEL_RATIO = Number(process.env.PIXEL_RATIO ?? 1);
 
 function createPreviewDriver(page: Page) {
   // An open sheet or dialog comes last in the document.
@@ -46,40 +47,39 @@ function createPreviewDriver(page: Page) {
     },
     setOnline: (isOnline: boolean) =>
       page.evaluate((value) => previewServices.network.setOnline(value), isOnline),
-    /** Writes `screenshots/<viewport>/<name>.png`. */
-    async saveScreenshot(name: string) {
-      await page.screenshot({
-        path: `screenshots/${VIEWPORT_NAME}/${name}.png`,
-        animations: 'disabled',
-      });
-    },
+    saveScreenshot: (name: string, options?: { isLoading: boolean }) =>
+      saveScreenshots(page, name, options),
   };
 }
 
 export type PreviewDriver = ReturnType<typeof createPreviewDriver>;
 
-/** Opens the app as a separate device: signed in as the user of `phone`, or signed out. */
-export async function openPreview(browser: Browser, phone?: Phone, timezoneId = 'America/Detroit') {
-  const [width = 0, height = 0] = VIEWPORT_NAME.split('x').map(Number);
-  const context = await browser.newContext({
-    viewport: { width, height },
-    timezoneId,
-  });
+/** Each origin in the context starts with `storedItems` and the test server's addresses. */
+export async function createPreviewContext(
+  browser: Browser,
+  options: BrowserContextOptions,
+  storedItems = new Map<string, string>(),
+) {
+  const context = await browser.newContext(options);
   const { apiUrl, inboxUrl } = getSharedServer();
-  const items = {
-    ...Object.fromEntries(phone?.services.secureStore.items ?? []),
-    apiUrl,
-    inboxUrl,
-  };
+  const items = { ...Object.fromEntries(storedItems), apiUrl, inboxUrl };
   await context.addInitScript((initialItems) => {
     if (location.protocol === 'http:' && localStorage.length === 0)
       Object.assign(localStorage, initialItems);
   }, items);
-  const page = await context.newPage();
-  page.on('pageerror', (error) => console.error(error));
+  context.on('weberror', (webError) => console.error(webError.error()));
   // A development server's reload would interrupt the test.
-  await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
-  await page.goto(`${process.env.PREVIEW_URL}/?app`, { timeout: 150_000 });
+  await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+  context.setDefaultNavigationTimeout(150_000);
+  return context;
+}
+
+/** Opens the app as a separate device: signed in as the user of `phone`, or signed out. */
+export async function openPreview(browser: Browser, phone?: Phone, timezoneId = 'America/Detroit') {
+  const options = { viewport: DEFAULT_VIEWPORT, deviceScaleFactor: PIXEL_RATIO, timezoneId };
+  const context = await createPreviewContext(browser, options, phone?.services.secureStore.items);
+  const page = await context.newPage();
+  await page.goto(`${process.env.PREVIEW_URL}/?app`);
   await page.waitForFunction(() => 'previewServices' in globalThis);
   return createPreviewDriver(page);
 }
