@@ -1,3 +1,4 @@
+import { MAX_JSON_BODY_BYTES } from '../constants/limits';
 import { insertOutboxItem } from '../database/outbox';
 import { listTableEntries, upsertRecords } from '../database/records';
 import { retainServerVersions } from '../database/serverVersions';
@@ -15,6 +16,8 @@ import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 import type { Workspace } from './Workspace';
 
 const STORAGE_ERROR_PATTERN = /disk is full|disk I\/O error|SQLITE_(FULL|IOERR)|ENOSPC/i;
+/** Leaves room for the other fields of a push request. */
+const MAX_PAYLOAD_BYTES = MAX_JSON_BODY_BYTES - 1024;
 
 interface UserAction<Name extends ActionName> {
   action: Name;
@@ -37,6 +40,13 @@ export interface CommandScope {
   saveAction<Name extends ActionName>(action: UserAction<Name>): Promise<void>;
 }
 
+function checkPayloadSize(payload: Payload): void {
+  const byteCount = new TextEncoder().encode(JSON.stringify(payload)).length;
+  if (byteCount > MAX_PAYLOAD_BYTES) {
+    throw new AppError('action_too_large', `byteCount ${byteCount} exceeds ${MAX_PAYLOAD_BYTES}.`);
+  }
+}
+
 async function saveUserAction<Name extends ActionName>(
   { transaction, crypto, now }: CommandScope,
   { action, data, table, summary, rows }: UserAction<Name>,
@@ -52,6 +62,7 @@ async function saveUserAction<Name extends ActionName>(
     await upsertRecords(transaction, tableName, records);
   }
   const payload = { action, schemaVersion: 1, data } as Payload;
+  checkPayloadSize(payload);
   await insertOutboxItem(transaction, { id, table, payload, summary, createdAt: now });
 }
 

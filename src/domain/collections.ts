@@ -19,3 +19,10 @@ export function indexById<Item extends { id: string }>(
 ): Map<string | null, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+/** Returns no chunk for no `items`. */
+export function splitIntoChunks<Item>(items: readonly Item[], maxLength: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / maxLength) }, (_, index) =>
+    items.slice(index * maxLength, (index + 1) * maxLength),
+  );
+}

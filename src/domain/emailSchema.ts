@@ -1,8 +1,7 @@
+import { MAX_EMAIL_LENGTH } from '../constants/limits';
 import * as z from 'zod/mini';
 
 import { t } from '../i18n';
-
-const MAX_EMAIL_LENGTH = 254;
 
 /** Accepts only addresses that the server accepts, and outputs them in lowercase. */
 export function createEmailSchema(): z.ZodMiniString<string> {

@@ -8,6 +8,10 @@ test('cleanText removes half an emoji and keeps a whole one', () => {
   expect(cleanText('💧 dry \ud83d')).toBe('💧 dry');
 });
 
+test('cleanText removes U+0085, which the server trims as whitespace', () => {
+  expect(cleanText('\u0085')).toBe('');
+});
+
 test('getInitials uses the first and last words', () => {
   expect(getInitials('Ana María Reyes')).toBe('AR');
 });

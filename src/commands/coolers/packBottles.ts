@@ -1,9 +1,9 @@
+import { MAX_BOTTLES_PER_COOLER } from '../../constants/limits';
 import { findHoldingCooler, listVisitedCoolers } from '../../database/custodyBottles';
 import { loadBottles } from '../../database/custodyCoolers';
 import { getRecord, listRecordsByKey } from '../../database/records';
 import { AppError } from '../../domain/AppError';
 import { type Bottle, buildAbsentBottle } from '../../domain/custody/contents';
-import { MAX_BOTTLES_PER_COOLER } from '../../domain/custody/limits';
 import { parseQrCode } from '../../domain/custody/qrCodes';
 import type { Project } from '../../domain/records';
 import { type CommandScope, runCommand } from '../runCommand';

@@ -2,7 +2,7 @@ import { findStoredEvent } from '../../database/events';
 import { AppError } from '../../domain/AppError';
 import { pickChangedFields } from '../../domain/changedFields';
 import type { EventDraft, EventValues, StoredEvent } from '../../domain/planning/eventPlan';
-import { checkEventDraft } from '../../domain/planning/eventRules';
+import { checkEventDraft, checkLocationCount } from '../../domain/planning/eventRules';
 import {
   buildAddedRows,
   buildEditedRows,
@@ -48,6 +48,8 @@ export function updateEvent(
       status: shouldPublish ? 'published' : current.event.status,
       updatedAt: now,
     };
+    // Locations that were pulled while the editor was open count too.
+    checkLocationCount(event.locationIds);
     await saveAction({
       action: 'updateEvent',
       data: { id, ...changes, ...plan, shouldPublish },

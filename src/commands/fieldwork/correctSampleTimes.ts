@@ -1,9 +1,10 @@
 import { listRecordsByKey } from '../../database/records';
 import { AppError } from '../../domain/AppError';
 import { filterEvents } from '../../domain/custody/events';
+import { checkBottleCount } from '../../domain/fieldwork/collection';
 import type { TimeCorrection } from '../../domain/fieldwork/timeCorrection';
 import type { PositionStamp } from '../../domain/position';
-import { createSampleEvent } from '../custody/createEvent';
+import { createSampleEvent } from '../custody/createCustodyEvent';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
 
@@ -19,6 +20,7 @@ export function correctSampleTimes(
     const storedSamples = await listRecordsByKey(scope.transaction, 'samples', 'id', sampleIds);
     const samples = storedSamples.filter((sample) => sample.collectedAt !== newValue);
     if (samples.length === 0) return;
+    checkBottleCount(samples.length);
     const chains = await listRecordsByKey(
       scope.transaction,
       'custodyEvents',

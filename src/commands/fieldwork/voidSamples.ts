@@ -1,8 +1,9 @@
 import { loadBottleStates } from '../../database/custodyBottles';
 import { listRecordsByKey } from '../../database/records';
 import { AppError } from '../../domain/AppError';
+import { checkBottleCount } from '../../domain/fieldwork/collection';
 import type { PositionStamp } from '../../domain/position';
-import { createSampleEvent } from '../custody/createEvent';
+import { createSampleEvent } from '../custody/createCustodyEvent';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
 
@@ -17,6 +18,7 @@ export function voidSamples(
     const storedSamples = await listRecordsByKey(scope.transaction, 'samples', 'id', sampleIds);
     const samples = storedSamples.filter((sample) => !sample.voidReason);
     if (samples.length === 0) return;
+    checkBottleCount(samples.length);
     const states = await loadBottleStates(scope.transaction, samples);
     const events = [];
     for (const { id, code } of samples) {

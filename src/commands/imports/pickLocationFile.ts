@@ -1,12 +1,14 @@
+import { MAX_FILE_BODY_BYTES } from '../../constants/limits';
 import { AppError } from '../../domain/AppError';
 import type { Workspace } from '../Workspace';
 import type { LocationFile } from './locationFile';
 
-const MAX_FILE_BYTES = 10 * 2 ** 20;
-
 function checkFileSize(byteCount: number): void {
-  if (byteCount > MAX_FILE_BYTES) {
-    throw new AppError('import_too_large', `byteCount ${byteCount} exceeds ${MAX_FILE_BYTES}.`);
+  if (byteCount > MAX_FILE_BODY_BYTES) {
+    throw new AppError(
+      'import_too_large',
+      `byteCount ${byteCount} exceeds ${MAX_FILE_BODY_BYTES}.`,
+    );
   }
 }
 

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_SIDE_PX } from '../../constants/limits';
 import { countPhotos } from '../../database/photos';
 import { insertUpload } from '../../database/photoUploads';
 import { AppError } from '../../domain/AppError';
@@ -11,7 +12,6 @@ import type { Workspace } from '../Workspace';
 import { summarizePhoto } from './summarizePhoto';
 
 export const MAX_PHOTO_COUNT = 20;
-const MAX_SIDE_PX = 2048;
 const UNKNOWN_POSITION = { lat: null, lon: null, accuracyM: null, isLowAccuracy: false };
 
 interface NewPhoto {
@@ -29,9 +29,11 @@ async function readResizedImage(
   { imageResizer, files }: DeviceServices,
   sourceUri: string,
 ): Promise<Bytes> {
-  const uri = await imageResizer.resizeImage(sourceUri, MAX_SIDE_PX).catch((error: unknown) => {
-    throw new AppError('photo_unreadable', String(error));
-  });
+  const uri = await imageResizer
+    .resizeImage(sourceUri, MAX_PHOTO_SIDE_PX)
+    .catch((error: unknown) => {
+      throw new AppError('photo_unreadable', String(error));
+    });
   const bytes = await files.readFile(uri);
   await files.deleteFile(uri);
   return bytes;

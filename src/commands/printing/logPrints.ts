@@ -1,4 +1,6 @@
+import { MAX_LABEL_COUNT } from '../../constants/limits';
 import { excludeStaleLabels } from '../../database/labels';
+import { splitIntoChunks } from '../../domain/collections';
 import type { PrintableLabel } from '../../domain/labels/content';
 import type { LabelPrint } from '../../domain/records';
 import { runCommand } from '../runCommand';
@@ -6,7 +8,10 @@ import type { Workspace } from '../Workspace';
 
 const MAX_SUMMARY_CODE_COUNT = 3;
 
-/** Saves one LabelPrint for each of `labels`, as one outbox item. A repeated call saves nothing. */
+/**
+ * Saves one LabelPrint for each of `labels`, as one outbox item per MAX_LABEL_COUNT labels.
+ * A repeated call saves nothing.
+ */
 export function logPrints(
   workspace: Workspace,
   labels: readonly PrintableLabel[],
@@ -22,17 +27,18 @@ export function logPrints(
         code,
       }),
     );
-    if (entries.length === 0) return;
     const batch = { method, printerName, printedAt: now };
-    const codes = entries.slice(0, MAX_SUMMARY_CODE_COUNT).map((entry) => entry.code);
-    await saveAction({
-      action: 'logPrints',
-      data: { ...batch, labels: entries },
-      table: 'labelPrints',
-      summary: codes.join(', ') + (entries.length > codes.length ? '…' : ''),
-      rows: {
-        labelPrints: entries.map((entry) => ({ ...entry, ...batch, printedBy: account.id })),
-      },
-    });
+    for (const chunk of splitIntoChunks(entries, MAX_LABEL_COUNT)) {
+      const codes = chunk.slice(0, MAX_SUMMARY_CODE_COUNT).map((entry) => entry.code);
+      await saveAction({
+        action: 'logPrints',
+        data: { ...batch, labels: chunk },
+        table: 'labelPrints',
+        summary: codes.join(', ') + (chunk.length > codes.length ? '…' : ''),
+        rows: {
+          labelPrints: chunk.map((entry) => ({ ...entry, ...batch, printedBy: account.id })),
+        },
+      });
+    }
   });
 }

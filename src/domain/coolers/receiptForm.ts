@@ -1,8 +1,7 @@
 import * as z from 'zod/mini';
 
-import { MAX_TEXT_LENGTH } from '../../constants/limits';
+import { MAX_TEMPERATURE_C, MAX_TEXT_LENGTH } from '../../constants/limits';
 import { t } from '../../i18n';
-import { MAX_TEMPERATURE_C } from '../custody/limits';
 import { createNumberSchema, createOptionalTextSchema } from '../fieldSchemas';
 
 export const REJECTION_REASONS = ['broken', 'missing', 'headspace', 'mislabeled'] as const;

@@ -1,3 +1,4 @@
+import { MAX_CODE_LENGTH } from '../../constants/limits';
 import * as z from 'zod/mini';
 
 import type { Cooler, TransferOffer } from '../records';
@@ -7,7 +8,7 @@ import type { EventOf } from './events';
 
 const SEAL_PREFIX = 'VT1:S:';
 const OFFER_PREFIX = 'VT1:O:';
-const BOTTLE_CODE_PATTERN = /^(?=.{1,32}$)[A-Z0-9]+-[A-Z0-9]+-\d{4,}(-\d+)?$/;
+const BOTTLE_CODE_PATTERN = /^[A-Z0-9]+-[A-Z0-9]+-\d{4,}(-\d+)?$/;
 /** Keeps the offer's QR code coarse enough to scan from a screen. */
 const MAX_QR_NAME_LENGTH = 32;
 /** Crockford's base 32, which has no letters that resemble digits. */
@@ -36,7 +37,7 @@ type QrCode =
 
 const idSchema = z.string().check(z.regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/));
 const hashSchema = z.string().check(z.regex(/^[0-9a-f]{64}$/));
-const sealCodeSchema = z.string().check(z.regex(/^[A-Z0-9-]{1,32}$/));
+const sealCodeSchema = z.string().check(z.regex(/^[A-Z0-9-]+$/), z.maxLength(MAX_CODE_LENGTH));
 const nameSchema = z.pipe(z.string(), z.transform(shortenName));
 
 const sealSchema = z.object({
@@ -128,6 +129,9 @@ export function parseQrCode(text: string): QrCode | null {
   if (text.startsWith(OFFER_PREFIX)) return parseOffer(text.slice(OFFER_PREFIX.length));
   const code = text.trim().toUpperCase();
   if (code.startsWith(SEAL_PREFIX)) return parseSeal(code.slice(SEAL_PREFIX.length));
-  const isBottleCode = BOTTLE_CODE_PATTERN.test(code) && !code.startsWith(SEAL_CODE_PREFIX);
+  const isBottleCode =
+    code.length <= MAX_CODE_LENGTH &&
+    BOTTLE_CODE_PATTERN.test(code) &&
+    !code.startsWith(SEAL_CODE_PREFIX);
   return isBottleCode ? { kind: 'bottle', code } : null;
 }

@@ -1,9 +1,8 @@
+import { MAX_BOTTLES_PER_COLLECTION } from '../../constants/limits';
 import { AppError } from '../AppError';
 import type { Account, Location, PlannedSample, Project, Sample, SamplingEvent } from '../records';
 import { MANAGER_ROLES } from '../roles';
 import { type Material, pickMaterial } from './sampleSets';
-
-const MAX_BOTTLES_PER_COLLECTION = 500;
 
 type BottleValues = Pick<
   Sample,
@@ -67,16 +66,22 @@ export function findWorkBlocker(
   return location?.isDeleted ? 'locationDeleted' : null;
 }
 
+/** The limit applies to collecting, voiding and correcting. */
+export function checkBottleCount(bottleCount: number): void {
+  const limit = MAX_BOTTLES_PER_COLLECTION;
+  if (bottleCount > limit) {
+    throw new AppError('collection_limit', `bottleCount ${bottleCount} exceeds ${limit}.`, {
+      limit,
+    });
+  }
+}
+
 export function checkCollectionLines(
   lines: readonly CollectionLine[],
   remainingLines: readonly CollectionLine[],
 ): void {
   const bottleCount = countBottles(lines);
-  if (bottleCount > MAX_BOTTLES_PER_COLLECTION) {
-    throw new AppError('collection_limit', `The collection has ${bottleCount} bottles.`, {
-      limit: MAX_BOTTLES_PER_COLLECTION,
-    });
-  }
+  checkBottleCount(bottleCount);
   const remainingCounts = new Map(remainingLines.map((line) => [line.plannedSampleId, line.count]));
   const exceedsPlan = lines.some(
     ({ plannedSampleId, count }) =>

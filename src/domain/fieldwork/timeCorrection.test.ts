@@ -22,3 +22,8 @@ test('a time skipped by daylight saving is refused', () => {
 test('a future time is refused', () => {
   expect(parseTime('12:01').error?.issues[0]?.message).toBe('That time has not come yet.');
 });
+
+test("a date before the server's range is refused", () => {
+  const result = schema.safeParse({ date: '1899-03-14', clockTime: '9:45', reason: 'Late' });
+  expect(result.error?.issues[0]?.path).toEqual(['date']);
+});

@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import * as z from 'zod/mini';
 
-import { MAX_TEXT_LENGTH } from '../../constants/limits';
+import { MAX_TEXT_LENGTH, MIN_YEAR } from '../../constants/limits';
 import { t } from '../../i18n';
 import { createTextSchema } from '../fieldSchemas';
 import { formatInZone } from '../times';
@@ -36,6 +36,12 @@ export function createTimeCorrectionSchema(
     reason: createTextSchema(MAX_TEXT_LENGTH),
   });
   const parser = z.transform(({ date, clockTime, reason }: TimeCorrectionInput, context) => {
+    // In a zone east of UTC, MIN_YEAR starts before the server's range.
+    if (parseInt(date, 10) <= MIN_YEAR) {
+      const message = t('fieldwork.correction.earlyDate', { year: MIN_YEAR });
+      context.issues.push({ code: 'custom', path: ['date'], message, input: date });
+      return z.NEVER;
+    }
     const time = parseClockTime(date, clockTime, timeZone);
     if (time !== null && time <= getCurrentTime()) return { time, reason };
     const message = t(

@@ -1,6 +1,14 @@
 import * as z from 'zod/mini';
 
-import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../constants/limits';
+import {
+  MAX_ANALYSIS_COUNT,
+  MAX_BOTTLE_COUNT,
+  MAX_HOLD_TIME_HOURS,
+  MAX_NAME_LENGTH,
+  MAX_SHORT_CODE_LENGTH,
+  MAX_TEXT_LENGTH,
+  MAX_TURNAROUND_DAYS,
+} from '../../constants/limits';
 import { t } from '../../i18n';
 import {
   createNumberSchema,
@@ -12,9 +20,7 @@ import { formatFieldValue } from '../numbers';
 import type { Location, Project } from '../records';
 import { cleanText } from '../text';
 import type { LineValues } from './eventPlan';
-import { MAX_ANALYSIS_COUNT, MAX_BOTTLE_COUNT } from './lineTemplates';
 
-const MAX_HOLD_TIME_HOURS = 100_000;
 const longTextSchema = createOptionalTextSchema(MAX_TEXT_LENGTH);
 const lengthSchema = createOptionalNumberSchema({ min: 0 });
 
@@ -41,7 +47,10 @@ export const locationSchema = z
       .check(
         z.trim(),
         z.toUpperCase(),
-        z.regex(/^[A-Z0-9]{0,8}$/, t('projects.validation.shortCode')),
+        z.regex(
+          new RegExp(`^[A-Z0-9]{0,${MAX_SHORT_CODE_LENGTH}}$`),
+          t('projects.validation.shortCode'),
+        ),
       ),
     type: z.custom<Location['type']>(),
     notes: longTextSchema,
@@ -76,7 +85,11 @@ export const eventSchema = z
     assigneeIds: z.array(z.string()),
     instructions: longTextSchema,
     labInstructions: longTextSchema,
-    turnaroundDays: createOptionalNumberSchema({ min: 1, max: 365, isInteger: true }),
+    turnaroundDays: createOptionalNumberSchema({
+      min: 1,
+      max: MAX_TURNAROUND_DAYS,
+      isInteger: true,
+    }),
   })
   .check(
     z.refine(({ date, endDate }) => isOrdered(date, endDate), {

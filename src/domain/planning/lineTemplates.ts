@@ -1,11 +1,10 @@
+import { MAX_BOTTLE_COUNT } from '../../constants/limits';
 import { groupBy } from '../collections';
 import { isBlank } from '../fieldwork/sampleSets';
 import type { Analysis } from '../records';
 import type { EventPlan, LineValues } from './eventPlan';
 import { listLinesAtLocation, pickLineValues } from './planLines';
 
-export const MAX_BOTTLE_COUNT = 20;
-export const MAX_ANALYSIS_COUNT = 30;
 const VOLATILE_PATTERN = /\b(VOCs?|VOA|BTEX)\b/i;
 
 export const EMPTY_LINE: LineValues = {

@@ -1,6 +1,7 @@
+import { MAX_SHORT_CODE_LENGTH } from '../../constants/limits';
+
 // server/projects/short_codes.py passes the same fixture.
 
-const MAX_SHORT_CODE_LENGTH = 8;
 const FALLBACK_CODE = 'LOC';
 
 /** Shortens the longest word until the code fits. Numbers stay whole. */

@@ -27,6 +27,7 @@ export const common = {
   noMatches: 'Nothing matches your search.',
   noOptions: 'There is nothing to choose yet.',
   notNow: 'Not now',
+  openItemCount: '{{count}} open',
   openSettings: 'Open settings',
   optional: '{{label}} (optional)',
   readFailed: 'This could not be loaded',
@@ -89,6 +90,7 @@ export const terms = {
     courier: 'Courier',
     lab: 'Lab receiver',
   },
+  lengthUnit: { ft: 'Feet', m: 'Meters' },
   matrix: { water: 'Water', soil: 'Soil', air: 'Air', other: 'Other' },
   qcType: {
     none: 'Regular sample',
@@ -123,6 +125,7 @@ export const errors = {
   storage_failed:
     'Nothing was saved, because the phone could not write to its storage. Free some space and try again.',
   throttled: 'Too many tries. Wait a few minutes and try again.',
+  action_too_large: 'This is too much to save at once. Save part of it, then add the rest.',
   too_large: 'This is too large to send.',
   unauthenticated: 'Your sign-in has ended. Sign in again.',
   unexpected: 'Something went wrong. Try again.',

@@ -9,7 +9,7 @@ export const fieldwork = {
   },
   errors: {
     already_collected: 'These bottles are already collected.',
-    collection_limit: 'Collect at most {{limit}} bottles at a time.',
+    collection_limit: 'Choose at most {{limit}} bottles at a time.',
     field_location_exists:
       'This site already has a location named {{name}}. Use another name, or add that location to the event.',
     no_code_block: 'This phone has no bottle numbers for the project yet. Sync once, then collect.',
@@ -59,6 +59,7 @@ export const fieldwork = {
   correction: {
     confirm: 'Save correction',
     date: 'Date',
+    earlyDate: 'Choose a date after {{year}}.',
     futureTime: 'That time has not come yet.',
     invalidTime: 'Enter a 24-hour time, such as 0945.',
     message: 'The recorded time stays beside the new one, and the chain of custody shows both.',
@@ -89,7 +90,6 @@ export const fieldwork = {
     unpacked_other: '{{count}} bottles not packed',
   },
   location: {
-    addReading: 'Add reading',
     backToList: 'Back to the list',
     cannotSample: 'Can’t sample',
     close: 'Close location',
@@ -108,7 +108,6 @@ export const fieldwork = {
     noPlan: 'No samples are planned here.',
     photos: 'Photos ({{count}})',
     photos_zero: 'Photos',
-    purgeLog: 'Purge log',
     readings: 'Readings ({{count}})',
     reopen: 'Reopen',
     samples: 'Samples',
@@ -142,22 +141,14 @@ export const fieldwork = {
     placeholder: 'Color, odor, sheen, weather, damage',
     title: 'Observations',
   },
-  packCooler: 'Pack a cooler',
-  print: 'Print',
   set: {
     composite: 'Composite',
-    custody: 'Chain of custody',
     emptyMessage: 'The bottles of this sample arrive with the next sync.',
     grab: 'Grab',
     id: 'Sample ID',
     labelNotPrinted: 'Label not printed',
     parent: 'Parent sample',
-    print_one: 'Print label',
-    print_other: 'Print {{count}} labels',
-    printCount: 'Printed {{count}} times',
     recordedTime: 'Time corrected. Recorded {{time}}',
-    reprint_one: 'Reprint label',
-    reprint_other: 'Reprint {{count}} labels',
     status: {
       collected: 'Collected',
       in_transit: 'In transit',
@@ -166,7 +157,6 @@ export const fieldwork = {
       rejected: 'Rejected',
     },
     title: 'Sample',
-    voided: 'Voided: {{reason}}',
   },
   status: { done: 'Done', in_progress: 'Started', not_sampled: 'Not sampled' },
   unprinted_one: '{{count}} label not printed',
@@ -174,6 +164,7 @@ export const fieldwork = {
   void: {
     confirm_one: 'Void bottle',
     confirm_other: 'Void {{count}} bottles',
+    label: 'Voided: {{reason}}',
     message: 'A voided bottle stays on record with your reason and cannot go to the lab.',
     reasons: { broken: 'Broken', contaminated: 'Contaminated', mistake: 'Collected by mistake' },
     title: 'Void {{name}}',

@@ -1,3 +1,5 @@
+import { NewEventButton } from '../projects/shared/NewEventButton';
+import { EmptyListText } from '../../components/feedback/EmptyListText';
 import Radar from 'lucide-react-native/icons/radar';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
@@ -11,9 +13,8 @@ import { SearchField } from '../../components/fields/SearchField';
 import { FallbackScreen } from '../../components/navigation/FallbackScreen';
 import { ListScreen } from '../../components/navigation/ListScreen';
 import type { ScreenProps } from '../../components/navigation/types';
-import { AppText } from '../../components/text/AppText';
 import { SectionTitle } from '../../components/text/SectionTitle';
-import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { MAX_FEED_ENTRY_COUNT, MAX_NAME_LENGTH } from '../../constants/limits';
 import { findSiteOverview } from '../../database/monitor';
 import { cleanText, matchesSearch } from '../../domain/text';
 import { useCurrentTime } from '../../store/useCurrentTime';
@@ -26,7 +27,6 @@ import { SiteSummary } from './SiteSummary';
 import { POLL_INTERVAL_MS, useMonitor } from './useMonitor';
 
 const PAGE_SIZE = 40;
-const MAX_ENTRY_COUNT = 1000;
 
 /** Searches the stored entries while the server cannot. */
 function filterEntries(entries: FeedEntry[], search: string): FeedEntry[] {
@@ -60,17 +60,20 @@ export function MonitorScreen({ route }: ScreenProps<'Monitor'>): ReactNode {
   const entries =
     snapshot && query.error ? filterEntries(snapshot.entries, search) : snapshot?.entries;
   const emptyState = snapshot?.progress ? (
-    <AppText color="muted">{t(search ? 'common.noMatches' : 'monitor.noEntries')}</AppText>
+    <EmptyListText text={t(search ? 'common.noMatches' : 'monitor.noEntries')} />
   ) : (
     <EmptyState
       icon={Radar}
       title={t('monitor.noEventsTitle')}
       message={t('monitor.noEventsMessage')}
-    />
+    >
+      <NewEventButton project={overview.project} />
+    </EmptyState>
   );
 
   function loadMoreEntries(): void {
-    if (snapshot?.hasMore) setLimit(Math.min(snapshot.entries.length + PAGE_SIZE, MAX_ENTRY_COUNT));
+    if (snapshot?.hasMore)
+      setLimit(Math.min(snapshot.entries.length + PAGE_SIZE, MAX_FEED_ENTRY_COUNT));
   }
 
   return (

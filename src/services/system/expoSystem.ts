@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import type { SystemServices } from './SystemServices';
 
 export const expoSystem: SystemServices = {
-  deviceName: Constants.deviceName ?? 'Phone',
+  deviceName: Constants.deviceName?.trim() || 'Phone',
   appVersion: Constants.expoConfig?.version ?? '',
   openSettings,
   watchForeground(listener) {

@@ -1,3 +1,4 @@
+import { MAX_TEMPERATURE_C } from '../../../constants/limits';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,7 +22,6 @@ import { useAppNavigation } from '../../../components/navigation/useAppNavigatio
 import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard';
 import { MenuButton } from '../../../components/sheets/MenuSheet';
 import type { CoolerDetails } from '../../../database/coolerPacking';
-import { MAX_TEMPERATURE_C } from '../../../domain/custody/limits';
 import { createOptionalNumberSchema } from '../../../domain/fieldSchemas';
 import { parseDecimal } from '../../../domain/numbers';
 import { useWorkspace } from '../../../store/hooks';

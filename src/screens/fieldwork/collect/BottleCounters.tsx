@@ -1,3 +1,4 @@
+import { MAX_BOTTLE_COUNT } from '../../../constants/limits';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { AppText } from '../../../components/text/AppText';
 import type { CollectionLine } from '../../../domain/fieldwork/collection';
 import { describeMaterial, getLineName } from '../../../domain/fieldwork/descriptions';
 import type { LengthUnit } from '../../../domain/geometry';
-import { MAX_BOTTLE_COUNT } from '../../../domain/planning/lineTemplates';
 import { joinDetails } from '../../../domain/text';
 
 interface CounterProps {

@@ -1,3 +1,4 @@
+import { Sheet } from '../../../components/sheets/Sheet';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -15,7 +16,6 @@ import {
 import { formatInZone, getCalendarDate, getZoneAbbreviation } from '../../../domain/times';
 import { useServices } from '../../../store/hooks';
 import { useAsyncAction } from '../../../store/useAsyncAction';
-import { FormSheet } from '../../projects/eventEditor/FormSheet';
 
 interface CorrectTimeSheetProps {
   initialTime: string;
@@ -40,7 +40,7 @@ export function CorrectTimeSheet({
       reason: '',
     },
   });
-  const { field: dateField } = useController({ control, name: 'date' });
+  const { field: dateField, fieldState: dateState } = useController({ control, name: 'date' });
   const save = useAsyncAction(
     handleSubmit(async (correction) => {
       await onSubmit(correction);
@@ -48,7 +48,7 @@ export function CorrectTimeSheet({
     }),
   );
   return (
-    <FormSheet
+    <Sheet
       title={t('fieldwork.correction.title')}
       hasUnsavedEdits={formState.isDirty}
       footer={
@@ -65,6 +65,7 @@ export function CorrectTimeSheet({
       <DateField
         label={t('fieldwork.correction.date')}
         value={dateField.value}
+        error={dateState.error?.message}
         onChange={dateField.onChange}
       />
       <FormTextField
@@ -76,6 +77,6 @@ export function CorrectTimeSheet({
       />
       <FormTextField control={control} name="reason" label={t('common.reason')} />
       <ErrorNotice source={save} />
-    </FormSheet>
+    </Sheet>
   );
 }
