@@ -1,3 +1,4 @@
+import { AppError } from '../../src/domain/AppError';
 import { type Clock, startInterval } from '../../src/services/clock/Clock';
 import { createEmitter } from '../../src/services/createEmitter';
 import type { Advertisement, BleConnection, BleRadio } from '../../src/services/meter/BleRadio';
@@ -28,6 +29,7 @@ export function createFakeMeterLink(clock: Clock) {
   let isRadioOn = true;
   let isSilent = false;
   let isHeld = false;
+  let fault: 'scanFails' | 'connectionStalls' | null = null;
 
   function sendFrame(frame: Uint8Array) {
     for (let offset = 0; offset < frame.length; offset += MAX_PACKET_LENGTH)
@@ -66,12 +68,15 @@ export function createFakeMeterLink(clock: Clock) {
       listener(isRadioOn);
       return powerEmitter.subscribe(listener);
     },
-    scanDevices(onAdvertisement) {
+    scanDevices(onAdvertisement, onError) {
+      if (fault === 'scanFails') onError(new AppError('meter_scan_failed', 'The scan failed.'));
       const sendAdvertisements = () => advertisements.forEach((item) => onAdvertisement(item));
       sendAdvertisements();
       return startInterval(clock, sendAdvertisements, 1000);
     },
     async connectDevice(deviceId, signal, onDisconnect) {
+      if (fault === 'connectionStalls')
+        await new Promise((_, reject) => signal.addEventListener('abort', reject));
       if (!isRadioOn || !advertisements.some((item) => item.deviceId === deviceId))
         throw new Error(`Device ${deviceId} is out of range.`);
       return openConnection(signal, onDisconnect);
@@ -95,6 +100,7 @@ export function createFakeMeterLink(clock: Clock) {
     },
     setDisplay: (changes: Partial<MeterDisplay>) => void (display = { ...display, ...changes }),
     setAdvertisements: (value: Advertisement[]) => void (advertisements = value),
+    setFault: (value: typeof fault) => void (fault = value),
     setSilent: (value: boolean) => void (isSilent = value),
     /** Only the BLE-C600 has a HOLD key. */
     setHold: (value: boolean) => void (isHeld = value),

@@ -63,7 +63,7 @@ test('case 26: a code that will not scan can be typed, even without the camera',
   const { app, tech, codes } = await startEmptyCooler();
   tech.services.camera.setPermission('denied');
   await app.pressControl('Scan bottles');
-  await app.findByText('Camera access is needed');
+  await app.findByText('Camera access is off');
   await app.pressControl('Type a code');
   await app.fillField('Bottle code', ` ${codes[0].toLowerCase()}`);
   await app.pressControl('Continue');

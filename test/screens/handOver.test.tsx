@@ -103,7 +103,7 @@ test('a cancelled hand-over leaves the cooler with its holder', async () => {
   await createOffer(tech, courier, seal);
   const [app] = await renderApps(tech);
   await showCooler(app);
-  for (const name of ['Show hand-over', 'Cancel hand-over', 'Keep the cooler'])
+  for (const name of ['Show hand-over', 'Cancel hand-over', 'Yes, cancel it'])
     await app.pressControl(name);
   expect(await app.findByText('5 bottles · sealed, with Ana Reyes')).toBeOnTheScreen();
 });

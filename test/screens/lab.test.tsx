@@ -2,7 +2,12 @@ import { act, fireEvent } from '@testing-library/react-native';
 
 import { TEST_PIN } from '../../dev/logins/signIn';
 import { createTeamWithSeal, submitGoodCondition } from '../support/coolerScreens';
-import { createCustodyTeam, createSealedCooler, getCoolerReport } from '../support/custody';
+import {
+  createCustodyTeam,
+  createSealedCooler,
+  getCoolerReport,
+  receiveAtLab,
+} from '../support/custody';
 import { createOrganization } from '../support/organization';
 import { renderApps } from '../support/renderApps';
 
@@ -43,6 +48,22 @@ test('a receipt records each problem, and an unreadable seal shows a custody gap
     await app.findByText(`Jo Okafor · seal not intact · 9.5 °C · no ice · ${code}: Headspace`),
   ).toBeOnTheScreen();
   expect(app.getByText(/^Custody gap/)).toBeOnTheScreen();
+});
+
+test('a seal that was reported as unreadable can be scanned after all', async () => {
+  const { app, seal } = await startReceiptWithoutScan();
+  await app.pressControl('Scan again');
+  await app.scanCode(seal.qrText);
+  await submitGoodCondition(app);
+  expect(await app.findByLabelText(`Seal ${seal.sealCode} matches`)).toBeOnTheScreen();
+});
+
+test('a received cooler shows its condition', async () => {
+  const { receiver, seal } = await createTeamWithSeal();
+  await receiveAtLab(receiver, seal);
+  const [app] = await renderApps(receiver);
+  for (const name of ['Received', /^Riverside/]) await app.pressControl(name);
+  expect(await app.findByText('Jo Okafor · seal intact · 3.8 °C')).toBeOnTheScreen();
 });
 
 test('going back from the PIN keeps the condition', async () => {

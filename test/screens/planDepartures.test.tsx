@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { listRecords } from '../../src/database/records';
 import { collectLocation, startFieldDay } from '../support/collection';
+import { createTeamWithSeal } from '../support/coolerScreens';
+import { shipByParcel } from '../support/custody';
 import { syncPhones } from '../support/phone';
 import { renderApps } from '../support/renderApps';
 
@@ -79,4 +81,20 @@ test('a corrected time is shown beside the recorded one', async () => {
   await app.pressControl('Save correction');
   expect(await app.findAllByText(/^Time corrected\. Recorded /)).toHaveLength(5);
   expect(app.getAllByText(/00:00 E.T · 44/)).toHaveLength(5);
+});
+
+test('a shipped bottle offers no Void', async () => {
+  const { tech, seal, samples } = await createTeamWithSeal();
+  await shipByParcel(tech, seal);
+  const [app] = await renderApps(tech);
+  for (const name of [
+    'Open Q1 groundwater',
+    'Done (1)',
+    /^MW-1,/,
+    /^MW-1-\d{8}$/,
+    samples[0]!.code,
+  ])
+    await app.pressControl(name);
+  await app.findByRole('button', { name: 'Correct time' });
+  expect(app.queryByRole('button', { name: 'Void bottle' })).toBeNull();
 });

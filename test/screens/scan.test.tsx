@@ -55,3 +55,12 @@ test('a foreign code is refused', async () => {
   const app = await scanOnTab((await createTeamWithSeal()).courier, 'https://example.com');
   expect(await app.findByText(/^That is not a label, seal or hand-over code/)).toBeOnTheScreen();
 });
+
+test('a scan behind the code sheet closes the sheet', async () => {
+  const { tech, samples } = await createTeamWithSeal();
+  const [app] = await renderApps(tech);
+  for (const name of ['Scan', 'Type a code']) await app.pressControl(name);
+  await app.scanCode(samples[0]!.code);
+  await app.findByText('Hash chain valid');
+  expect(app.queryByLabelText('Bottle or seal code', { includeHiddenElements: true })).toBeNull();
+});

@@ -58,7 +58,7 @@ test('packing and sealing', async ({ openApp }) => {
 
   await app.slideControl('Slide to seal');
   await app.pressControl('Not now');
-  await app.waitForText('The seal is not printed yet.');
+  await app.waitForText('Seal not printed');
   await app.saveScreenshot('coolers/sealed');
   await app.pressControl('More actions');
   await app.pressControl('Open seal');
@@ -83,6 +83,6 @@ test('no project, and no camera permission', async ({ openApp }) => {
   await app.pressControl('Back');
   await app.page.evaluate(() => previewServices.camera.setPermission('denied'));
   await app.pressControl('Scan');
-  await app.waitForText('Camera access is needed');
+  await app.waitForText('Camera access is off');
   await app.saveScreenshot('coolers/camera-denied');
 });

@@ -1,12 +1,21 @@
+import { createStateCapture } from '../support/captureState';
 import {
   chooseRecipient,
   createTeamWithSeal,
   getEmailedCode,
   showCooler,
 } from '../support/coolerScreens';
-import { createOffer } from '../support/custody';
+import {
+  createCustodyTeam,
+  createOffer,
+  createSealedCooler,
+  receiveAtLab,
+} from '../support/custody';
 import { syncPhones } from '../support/phone';
+import { VOC_LINE } from '../support/plan';
 import { test } from '../support/previewTest';
+
+const captureState = createStateCapture('custody');
 
 test('handing over and shipping', async ({ openApp }) => {
   const { tech, courier, seal, samples } = await createTeamWithSeal();
@@ -44,7 +53,7 @@ test('handing over and shipping', async ({ openApp }) => {
   await app.pressControl('Back');
   await app.pressControl('Cancel hand-over');
   await app.saveScreenshot('custody/cancel');
-  await app.pressControl('Keep the cooler');
+  await app.pressControl('Yes, cancel it');
 
   await chooseRecipient(app, 'Ship with a carrier');
   await app.pressControl('FedEx');
@@ -85,4 +94,35 @@ test('a courier accepts', async ({ openApp }) => {
   await app.pressControl('Chain of custody');
   await app.waitForText('Handed over');
   await app.saveScreenshot('custody/courier-timeline');
+});
+
+test('a hand-over with long names', async ({ openApp }) => {
+  const { tech, receiver, samples } = await createCustodyTeam({
+    project: { name: 'Former Northern Consolidated Rail Yard and Bulk Fuel Terminal, Unit 2' },
+    lines: [
+      { ...VOC_LINE, analyses: ['VOCs 8260D', 'Gasoline range organics 8015', '1,4-Dioxane'] },
+    ],
+  });
+  const seal = await createSealedCooler(
+    tech,
+    samples,
+    'Large blue rental cooler with the broken left handle, second trip',
+  );
+  await syncPhones(tech);
+  const app = await openApp(tech);
+  await captureState(app, ['Coolers'], 'Large blue', 'list-long');
+  await captureState(app, [/^Large blue/], 'Lab instructions', 'cooler-long');
+  await chooseRecipient(app, 'Lakeshore Analytical');
+  await app.enterPin();
+  await captureState(app, [], 'Neither phone needs a signal', 'offer-to-lab');
+  await syncPhones(receiver);
+  await receiveAtLab(receiver, seal);
+  await syncPhones(receiver);
+  await captureState(app, [], 'Cooler handed over', 'handed-over-long');
+  await captureState(
+    app,
+    ['Done', 'Received', /^Large blue/],
+    'Condition on receipt',
+    'cooler-received',
+  );
 });

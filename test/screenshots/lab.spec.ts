@@ -13,6 +13,9 @@ test('no incoming coolers', async ({ openApp }) => {
   const app = await openApp(await (await createOrganization()).addMember('lab'));
   await app.waitForText('Lakeshore Analytical');
   await app.saveScreenshot('lab/home-empty');
+  await app.pressControl('Received');
+  await app.waitForText('Nothing received yet');
+  await app.saveScreenshot('lab/received-empty');
 });
 
 test('intake and receipt', async ({ openApp }) => {
@@ -63,6 +66,7 @@ test('intake and receipt', async ({ openApp }) => {
   await app.waitForText('Hold the seal in the frame');
   await app.saveScreenshot('lab/scan-without-offer');
   await app.pressControl('The seal will not scan');
+  await app.saveScreenshot('lab/condition-without-seal');
   await app.fillField('Temperature on receipt', '9.5');
   for (const name of [
     'Seal not intact',
@@ -93,4 +97,7 @@ test('intake and receipt', async ({ openApp }) => {
   await app.pressControl('Received');
   await app.waitForText('Riverside Fuel Depot');
   await app.saveScreenshot('lab/received-list');
+  await app.pressControl(/^Mill Street lot/);
+  await app.waitForText('Condition on receipt');
+  await app.saveScreenshot('lab/received-with-problems');
 });

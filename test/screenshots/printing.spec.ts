@@ -1,10 +1,15 @@
+import { openCooler } from '../../src/commands/coolers/openCooler';
+import { voidSamples } from '../../src/commands/fieldwork/voidSamples';
+import { createStateCapture } from '../support/captureState';
 import { collectLocation, startFieldDay } from '../support/collection';
 import { createCustodyTeam, createSealedCooler } from '../support/custody';
-import { type Phone, syncPhones } from '../support/phone';
+import { buildPositionStamp, type Phone, syncPhones } from '../support/phone';
 import { VOC_LINE } from '../support/plan';
 import type { PreviewDriver } from '../support/previewDriver';
 import { test } from '../support/previewTest';
 import { addPrinterOnScreen, PRINTER_VALUES } from '../support/printer';
+
+const captureState = createStateCapture('printing');
 
 const LONG_NAME = 'Former Northern Michigan Consolidated Manufactured Gas Plant';
 
@@ -92,15 +97,30 @@ test('printers', async ({ openApp }) => {
   await app.saveScreenshot('printing/printer-bar-unreachable');
 });
 
+test('labels of bottles that a colleague voids', async ({ openApp }) => {
+  const { owner, tech, event, location } = await startFieldDay({ lines: [VOC_LINE] });
+  const samples = await collectLocation(tech, event.id, location.id);
+  await syncPhones(tech, owner);
+  const app = await openApp(tech);
+  for (const name of ['Open Q1 groundwater', 'Done (1)', /^MW-1,/, 'Print'])
+    await app.pressControl(name);
+  const sampleIds = samples.map((sample) => sample.id);
+  await voidSamples(owner, sampleIds, 'Broken', buildPositionStamp(owner));
+  await syncPhones(owner);
+  await captureState(app, [], 'Nothing to print', 'labels-voided');
+});
+
 test('seal', async ({ openApp }) => {
   const { tech, samples } = await createCustodyTeam();
-  await createSealedCooler(tech, samples);
+  const { coolerId } = await createSealedCooler(tech, samples);
   await syncPhones(tech);
   const app = await openApp(tech);
   for (const name of ['Coolers', /^Cooler 1/, 'Print']) await app.pressControl(name);
   await addPrinterOnScreen(app);
-  await app.waitForText('Ready ·');
-  await app.saveScreenshot('printing/seal');
-  await app.pressControl('Write on the cooler');
-  await app.saveScreenshot('printing/seal-handwriting');
+  await captureState(app, [], 'Ready ·', 'seal');
+  await captureState(app, ['Write on the cooler'], 'tape across the lid', 'seal-handwriting');
+  await openCooler(tech, { coolerId, reason: 'Add ice', position: buildPositionStamp(tech) });
+  await syncPhones(tech);
+  await app.page.evaluate(() => previewServices.system.setForeground(true));
+  await captureState(app, [], 'This cooler is not sealed', 'seal-opened');
 });

@@ -1,24 +1,15 @@
 import { expect } from '@playwright/test';
 
 import { updateLocation } from '../../src/commands/locations/updateLocation';
+import { createStateCapture } from '../support/captureState';
 import { syncPhones } from '../support/phone';
 import { planEvent } from '../support/plan';
-import type { PreviewDriver } from '../support/previewDriver';
 import { test } from '../support/previewTest';
 import { addTypedReadings, createWellVisit, logPurgeRows } from '../support/readings';
 
-const WELL_BUTTON = /^(Start|Continue) at MW-1/;
+const captureState = createStateCapture('readings');
 
-async function captureState(
-  app: PreviewDriver,
-  controls: (string | RegExp)[],
-  expectedText: string | RegExp,
-  name: string,
-) {
-  for (const control of controls) await app.pressControl(control);
-  await app.waitForText(expectedText);
-  await app.saveScreenshot(`readings/${name}`);
-}
+const WELL_BUTTON = /^(Start|Continue) at MW-1/;
 
 test('manual readings', async ({ openApp }) => {
   const { owner, tech, plan, visitKey } = await createWellVisit();
@@ -27,7 +18,8 @@ test('manual readings', async ({ openApp }) => {
   await addTypedReadings(owner, entry, { depth_to_water: 11.9, ph: 6.94, conductance: 598 });
   await syncPhones(owner);
   const app = await openApp(tech);
-  await captureState(app, [WELL_BUTTON, 'Purge log'], 'No rows yet', 'purge-empty');
+  await captureState(app, [WELL_BUTTON, /^Readings/], 'No readings yet', 'list-empty');
+  await captureState(app, ['Back', 'Purge log'], 'No rows yet', 'purge-empty');
   await captureState(app, ['Type values', 'Save row'], 'Type at least one', 'row-blank');
   for (const name of ['Back', 'Back', 'Add reading']) await app.pressControl(name);
   await app.fillField('Value', '12.42');
@@ -57,7 +49,12 @@ test('meters', async ({ openApp }) => {
   const app = await openApp((await createWellVisit()).tech);
   const { page } = app;
   await captureState(app, [WELL_BUTTON, /^Read meter/], 'Strong signal', 'meter-list');
-  await captureState(app, ['Connect to BLE-C600'], /^Stable$/, 'meter-live');
+  await page.evaluate(() => previewServices.meterLink.setFault('connectionStalls'));
+  await captureState(app, ['Connect to BLE-C600'], 'Connecting to', 'meter-connecting');
+  await page.evaluate(() => previewServices.meterLink.setFault('scanFails'));
+  await captureState(app, ['Cancel'], 'The search for meters stopped', 'meter-scan-error');
+  await page.evaluate(() => previewServices.meterLink.setFault(null));
+  await captureState(app, ['Try again', 'Connect to BLE-C600'], /^Stable$/, 'meter-live');
   await captureState(app, ['Capture'], 'Saved pH', 'meter-saved');
   await page.evaluate(() => previewServices.meterLink.setHold(true));
   await captureState(app, [], 'A held value', 'meter-hold');

@@ -19,7 +19,7 @@ function renderMap(props: Props = {}) {
   const MapView = createFakeMapView();
   const buildTree = (newProps: Props) => (
     <ServicesContext value={{ MapView } as unknown as DeviceServices}>
-      <SiteMap pins={PINS} lengthUnit="ft" {...props} {...newProps} />
+      <SiteMap pins={PINS} lengthUnit="ft" height={200} {...props} {...newProps} />
     </ServicesContext>
   );
   render(buildTree({}));

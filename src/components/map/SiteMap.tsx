@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { LengthUnit } from '../../domain/geometry';
 import { isLocatedPin, layOutPins, listTouchedPins, type MapPin } from '../../domain/map/pinLayout';
@@ -17,6 +17,8 @@ import { useMapCamera } from './useMapCamera';
 
 const NO_OUTLINE: MapViewProps['outline'] = [];
 const INITIAL_WIDTH = 350;
+const MIN_HEIGHT = 200;
+const WINDOW_HEIGHT_FRACTION = 0.28;
 
 interface SiteMapProps {
   /** A pin with a null position is not drawn. */
@@ -36,12 +38,15 @@ export function SiteMap({
   outline = NO_OUTLINE,
   ownPosition = null,
   pickedPosition = null,
-  height = 200,
+  height: fixedHeight,
   onPick,
   onPinPress,
 }: SiteMapProps): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useServices();
+  const windowHeight = useWindowDimensions().height;
+  const height =
+    fixedHeight ?? Math.max(Math.round(windowHeight * WINDOW_HEIGHT_FRACTION), MIN_HEIGHT);
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const size = useMemo(() => ({ width, height }), [width, height]);
   const locatedPins = useMemo(() => pins.filter(isLocatedPin), [pins]);

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../store/useAsyncAction';
@@ -62,6 +63,8 @@ function CodeEntrySheet({
 export function CodeEntryButton(props: CodeEntryProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  // The camera runs behind the sheet, so a scan can open another screen under it.
+  useFocusEffect(useCallback(() => () => setIsOpen(false), []));
   return (
     <>
       <Button

@@ -109,6 +109,7 @@ export const fieldwork = {
     photos: 'Photos ({{count}})',
     photos_zero: 'Photos',
     readings: 'Readings ({{count}})',
+    readings_zero: 'Readings',
     reopen: 'Reopen',
     samples: 'Samples',
     screen: 'screen {{top}}–{{bottom}} {{unit}}',

@@ -13,7 +13,7 @@ export const printing = {
   collectedOn: 'Collected {{time}}',
   confirm: {
     message:
-      'The phone cannot tell whether printing worked. Untick any label that did not come out.',
+      'The phone cannot tell whether printing worked. Uncheck any label that did not come out.',
     none: 'Not printed',
     some_one: 'Printed',
     some_other: '{{count}} printed',
@@ -53,6 +53,7 @@ export const printing = {
   noSealMessage: 'A seal can be printed once the cooler is sealed.',
   noSealTitle: 'This cooler is not sealed',
   previousLabel: 'Previous label',
+  print: 'Print',
   printCount_one: 'Printed once',
   printCount_other: 'Printed {{count}} times',
   printLabels_one: 'Print label',

@@ -66,7 +66,6 @@ export const readings = {
     typingError: 'Typing error',
     wrongLocation: 'Wrong location',
     meterFault: 'Meter fault',
-    label: 'Voided: {{reason}}',
   },
   purge: {
     title: 'Purge log',

@@ -30,6 +30,7 @@ export function TodayCard({
   const params = { eventId: event.id };
 
   function openNextStep(): void {
+    if (!navigation.isFocused()) return;
     // The location list goes on the stack first, so that Back leads to it.
     navigation.navigate('EventRun', params);
     if (nextLocation)

@@ -35,7 +35,7 @@ export function TodaySection({ entries }: { entries: AgendaEntry[] }): ReactNode
       <View className="flex-row gap-3">
         <ActionTile
           icon={PackagePlus}
-          label={t('fieldwork.packCooler')}
+          label={t('coolers.pack')}
           onPress={() => navigation.navigate('NewCooler', {})}
         />
         <ActionTile

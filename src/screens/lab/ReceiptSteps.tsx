@@ -12,7 +12,7 @@ import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
 import { usePositionGate } from '../../components/position/usePositionGate';
 import { receiptSchema } from '../../domain/coolers/receiptForm';
 import type { OfferTicket, ScannedSeal } from '../../domain/custody/qrCodes';
-import { buildRelinquisherStep, buildSteps } from '../custody/steps/Checklist';
+import { buildRelinquisherStep, buildSteps } from '../custody/steps/checklistSteps';
 import { CompletionStep } from '../custody/steps/CompletionStep';
 import { PinStep } from '../custody/steps/PinStep';
 import { SealScanStep } from '../custody/steps/SealScanStep';
@@ -116,7 +116,19 @@ export function ReceiptSteps({
           message={t('custody.step.sealMatches', { sealCode: seal.sealCode })}
         />
       ) : (
-        <Notice tone="warning" message={t(seal ? 'lab.gapWithoutOffer' : 'lab.gapWithoutSeal')} />
+        <Notice
+          tone="warning"
+          message={t(seal ? 'lab.gapWithoutOffer' : 'lab.gapWithoutSeal')}
+          trailing={
+            !seal && (
+              <Button
+                variant="link"
+                label={t('lab.scanAgain')}
+                onPress={() => setSeal(undefined)}
+              />
+            )
+          }
+        />
       )}
       {bottleCodes.length === 0 && <Notice message={t('lab.unknownCooler')} />}
       <ConditionFields control={control} bottleCodes={bottleCodes} />

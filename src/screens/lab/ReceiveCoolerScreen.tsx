@@ -8,7 +8,7 @@ import { findCoolerOverview } from '../../database/coolerLists';
 import { findOfferTicket } from '../../domain/coolers/overview';
 import { useWorkspace } from '../../store/hooks';
 import { useDatabaseQuery } from '../../store/useQuery';
-import { useSyncPolling } from '../coolers/useSyncPolling';
+import { useSyncPolling } from '../../store/useSyncPolling';
 import { ReceiptSteps } from './ReceiptSteps';
 
 const POLL_INTERVAL_MS = 5000;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, Pressable, StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../components/navigation/useAppNavigation';
+import { LowAccuracyLabel } from '../../components/position/LowAccuracyLabel';
 import { AppText } from '../../components/text/AppText';
 import { colors } from '../../constants/theme';
 import type { Photo } from '../../domain/records';
@@ -39,11 +40,7 @@ export function PhotoTile({ photo, timeZone }: { photo: Photo; timeZone: string 
       <AppText variant="caption" color="muted">
         {formatDateTime(photo.takenAt, timeZone)}
       </AppText>
-      {photo.isLowAccuracy && (
-        <AppText variant="captionStrong" color="danger">
-          {t('position.lowAccuracy')}
-        </AppText>
-      )}
+      {photo.isLowAccuracy && <LowAccuracyLabel />}
     </Pressable>
   );
 }

@@ -56,7 +56,7 @@ function AlbumView({ album }: { album: Album }): ReactNode {
       {remainingCount <= 0 && (
         <Notice message={t('photos.errors.photo_limit', { limit: MAX_PHOTO_COUNT })} />
       )}
-      {isCameraDenied && (
+      {isCameraDenied && remainingCount > 0 && (
         <Notice
           icon={CameraOff}
           message={t('photos.cameraDeniedTitle')}

@@ -9,6 +9,7 @@ import { RowGroup } from '../../components/cards/Card';
 import { Row } from '../../components/cards/Row';
 import { describeErrorCode } from '../../components/feedback/describeError';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { ErrorText } from '../../components/feedback/ErrorText';
 import { AppText } from '../../components/text/AppText';
 import type { PhotoUpload } from '../../database/photoUploads';
 import { formatDateTime, getDeviceTimeZone } from '../../domain/times';
@@ -23,9 +24,7 @@ export function UploadFailure({ upload }: { upload: PhotoUpload }): ReactNode {
   const share = useAsyncAction(() => sharePhoto(workspace, upload.id, upload.summary));
   return (
     <View className="gap-3 py-3">
-      <AppText variant="detail" color="danger">
-        {describeErrorCode(upload.errorCode ?? 'unexpected')}
-      </AppText>
+      <ErrorText text={describeErrorCode(upload.errorCode ?? 'unexpected')} />
       <ErrorNotice source={share.error ? share : retry} />
       <View className="flex-row gap-2.5">
         <Button variant="secondary" label={t('photos.share')} isWide onPress={share.run} />

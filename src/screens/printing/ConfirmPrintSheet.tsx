@@ -42,9 +42,7 @@ export function ConfirmPrintSheet({
         </>
       }
     >
-      <AppText variant="detail" color="muted">
-        {t('printing.confirm.message')}
-      </AppText>
+      <AppText color="muted">{t('printing.confirm.message')}</AppText>
       <ErrorNotice source={confirm} />
       <View>
         {labels.map((label) => (

@@ -40,11 +40,13 @@ export function HandwritingSheet({ labels, onConfirm, onClose }: HandwritingShee
       onClose={confirm.error ? onClose : () => confirm.run(writtenLabels)}
       footer={
         <>
-          <Button
-            variant="secondary"
-            label={t('printing.write.skip')}
-            onPress={() => showNextLabel(writtenLabels)}
-          />
+          {labels.length > 1 && (
+            <Button
+              variant="secondary"
+              label={t('printing.write.skip')}
+              onPress={() => showNextLabel(writtenLabels)}
+            />
+          )}
           <Button
             isWide
             icon={Check}

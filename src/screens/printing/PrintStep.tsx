@@ -81,14 +81,14 @@ export function PrintStep({ header, kind, labels, children }: PrintStepProps): R
           title={t(`printing.write.${kind}`)}
           detail={printer ? undefined : t('printing.write.detail')}
           accessibilityLabel={t(`printing.write.${kind}`)}
-          leading={<Disc icon={PenLine} tone="brand" size={32} />}
+          leading={<Disc icon={PenLine} tone="brand" size={36} />}
           onPress={() => print.run('handwritten', pendingLabels)}
         />
         <Row
           title={t('printing.sheet')}
           detail={printer ? undefined : t('printing.sheetDetail')}
           accessibilityLabel={t('printing.sheet')}
-          leading={<Disc icon={FileText} tone="brand" size={32} />}
+          leading={<Disc icon={FileText} tone="brand" size={36} />}
           onPress={() => print.run('sheet', pendingLabels)}
         />
       </RowGroup>

@@ -14,7 +14,7 @@ import { FormTextField } from '../../components/fields/FormFields';
 import { Header } from '../../components/navigation/Header';
 import { Screen } from '../../components/navigation/Screen';
 import type { ScreenProps } from '../../components/navigation/types';
-import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
+import { useEditor } from '../../components/navigation/useEditor';
 import { ConfirmDialog } from '../../components/sheets/ConfirmDialog';
 import {
   LABEL_SIZES,
@@ -23,7 +23,6 @@ import {
   RESOLUTIONS,
 } from '../../domain/labels/printers';
 import { useWorkspace } from '../../store/hooks';
-import { useAsyncAction } from '../../store/useAsyncAction';
 
 const NEW_PRINTER: PrinterValues = { name: '', host: '', port: 9100, labelSize: '3x2', dpi: 203 };
 
@@ -36,29 +35,20 @@ export function PrinterEditorScreen({
   const { printer } = route.params;
   const initialValues = printer ?? NEW_PRINTER;
   const [isRemoving, setIsRemoving] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: standardSchemaResolver(printerSchema),
     defaultValues: { ...initialValues, port: String(initialValues.port) },
   });
+  const { control } = form;
   const labelSize = useController({ control, name: 'labelSize' }).field;
   const dpi = useController({ control, name: 'dpi' }).field;
-  const guard = useDiscardGuard(formState.isDirty);
+  const { save, allowLeaving, dialog } = useEditor(form, {
+    async saveValues(values) {
+      if (printer) await updatePrinter(workspace, printer.id, values);
+      else await createPrinter(workspace, values);
+    },
+  });
 
-  function closeEditor(): void {
-    guard.allowLeaving();
-    navigation.goBack();
-  }
-
-  const save = useAsyncAction(
-    handleSubmit(async (values) => {
-      // The button stays mounted while the screen closes.
-      if (!navigation.isFocused()) return;
-      await (printer
-        ? updatePrinter(workspace, printer.id, values)
-        : createPrinter(workspace, values));
-      closeEditor();
-    }),
-  );
   const removeButton = (
     <IconButton
       icon={Trash}
@@ -116,14 +106,16 @@ export function PrinterEditorScreen({
         value={String(dpi.value)}
         onChange={(value) => dpi.onChange(Number(value))}
       />
-      {guard.dialog}
+      {dialog}
       {printer && isRemoving && (
         <ConfirmDialog
           title={t('printing.printer.removeTitle', { name: printer.name })}
           message={t('printing.printer.removeMessage')}
           confirmLabel={t('printing.printer.confirmRemove')}
           isDestructive
-          onConfirm={() => deletePrinter(workspace, printer.id).then(closeEditor)}
+          onConfirm={() =>
+            deletePrinter(workspace, printer.id).then(allowLeaving).then(navigation.goBack)
+          }
           onClose={() => setIsRemoving(false)}
         />
       )}

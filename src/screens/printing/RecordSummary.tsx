@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Disc } from '../../components/cards/Disc';
+import { SuccessMark } from '../../components/feedback/SuccessMark';
 import { PositionLine } from '../../components/position/PositionLine';
 import { AppText } from '../../components/text/AppText';
 import type { RecordPosition } from '../../domain/position';
@@ -29,9 +28,7 @@ export function RecordSummary({
   const isToday = getCalendarDate(time, timeZone) === getCalendarDate(clock.getTime(), timeZone);
   return (
     <View className="items-center gap-1 pb-1">
-      <View className="mb-1 rounded-full bg-success-tint p-2">
-        <Disc icon={Check} tone="success" isSolid size={64} />
-      </View>
+      <SuccessMark size={64} />
       <AppText variant="title" className="text-center">
         {isToday
           ? t(`printing.${eventType}At`, { time: formatTime(time, timeZone) })

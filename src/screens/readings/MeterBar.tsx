@@ -7,7 +7,7 @@ import { DeviceBar } from '../../components/cards/DeviceBar';
 import { useAppNavigation } from '../../components/navigation/useAppNavigation';
 import type { VisitKey } from '../../database/readings';
 import { isMeterConnected } from '../../services/meter/MeterLink';
-import { describeMeterState } from './meter/LiveReadout';
+import { describeMeterState } from './meter/describeMeterState';
 import { useBluetoothStatus, useMeterState } from './meter/useMeter';
 
 interface MeterBarProps extends VisitKey {

@@ -10,10 +10,9 @@ import { SelectField } from '../../../components/fields/SelectField';
 import { FallbackScreen } from '../../../components/navigation/FallbackScreen';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
-import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard';
+import { useEditor } from '../../../components/navigation/useEditor';
 import { listLabs } from '../../../database/organization';
 import { createTextSchema } from '../../../domain/fieldSchemas';
-import { useAsyncAction } from '../../../store/useAsyncAction';
 import { useDatabaseQuery } from '../../../store/useQuery';
 
 const coolerSchema = z.object({ name: createTextSchema(), labId: createTextSchema() });
@@ -26,7 +25,8 @@ interface CoolerFormProps<Result> {
   /** A change replaces the fields that the user has not edited. */
   values: CoolerValues;
   onSave(values: CoolerValues): Promise<Result>;
-  onSaved(result: Result): void;
+  /** Defaults to going back. */
+  onSaved?(result: Result): void;
   children?: ReactNode;
 }
 
@@ -40,34 +40,21 @@ export function CoolerForm<Result>({
 }: CoolerFormProps<Result>): ReactNode {
   const { t } = useTranslation();
   const query = useDatabaseQuery(listLabs);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: standardSchemaResolver(coolerSchema),
     values,
     resetOptions: { keepDirtyValues: true },
   });
+  const { control } = form;
   const { field, fieldState } = useController({ control, name: 'labId' });
-  const guard = useDiscardGuard(formState.isDirty);
-  const save = useAsyncAction(
-    handleSubmit(async (submittedValues) => {
-      const result = await onSave(submittedValues);
-      guard.allowLeaving();
-      onSaved(result);
-    }),
-  );
+  const { save, dialog } = useEditor(form, { saveValues: onSave, leaveEditor: onSaved });
   const labs = query.data;
   if (!labs) return <FallbackScreen title={title} query={query} />;
   return (
     <Screen
       header={<Header title={title} />}
       actions={[save]}
-      footer={
-        <Button
-          label={submitLabel}
-          isWide
-          isBusy={save.isRunning || formState.isSubmitSuccessful}
-          onPress={save.run}
-        />
-      }
+      footer={<Button label={submitLabel} isWide isBusy={save.isRunning} onPress={save.run} />}
     >
       {children}
       <FormTextField control={control} name="name" label={t('coolers.name')} />
@@ -79,7 +66,7 @@ export function CoolerForm<Result>({
         hint={labs.length === 0 ? t('coolers.noLabs') : undefined}
         error={fieldState.error && t('errors.lab_required')}
       />
-      {guard.dialog}
+      {dialog}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../../components/navigation/types';
 import { useWorkspace } from '../../../store/hooks';
 import { CoolerForm } from './CoolerForm';
 
-export function EditCoolerScreen({ navigation, route }: ScreenProps<'EditCooler'>): ReactNode {
+export function EditCoolerScreen({ route }: ScreenProps<'EditCooler'>): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { id, name, labId } = route.params.cooler;
@@ -16,7 +16,6 @@ export function EditCoolerScreen({ navigation, route }: ScreenProps<'EditCooler'
       submitLabel={t('common.save')}
       values={{ name, labId }}
       onSave={(values) => updateCooler(workspace, { ...values, id })}
-      onSaved={() => navigation.goBack()}
     />
   );
 }

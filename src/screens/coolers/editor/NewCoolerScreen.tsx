@@ -24,7 +24,7 @@ export function NewCoolerScreen({ navigation, route }: ScreenProps<'NewCooler'>)
   const query = useDatabaseQuery(listPackableProjects);
   const activeCoolers = useDatabaseQuery(listActiveCoolers, null).data ?? [];
   const [projectId, setProjectId] = useState(route.params.projectId);
-  const title = t('coolers.new');
+  const title = t('coolers.pack');
   if (!query.data) return <FallbackScreen title={title} query={query} />;
   const project = query.data.find(({ id }) => id === projectId) ?? query.data[0];
   if (!project) {

@@ -16,6 +16,7 @@ import { useAppNavigation } from '../../../components/navigation/useAppNavigatio
 import { AppText } from '../../../components/text/AppText';
 import { describeCoolerStatus, describeTurnaround } from '../../../domain/coolers/descriptions';
 import type { CoolerOverview } from '../../../domain/coolers/overview';
+import { hasReceiptProblem } from '../../../domain/coolers/receiptProblems';
 import { joinDetails } from '../../../domain/text';
 import { useAccount } from '../../../store/hooks';
 
@@ -43,7 +44,7 @@ function CoolerChips({ overview }: CoolerCardProps): ReactNode {
     hasCustodyGap && (
       <Chip key="gap" tone="danger" icon={TriangleAlert} label={t('coolers.custodyGap')} />
     ),
-    receipt && (!receipt.details.isSealIntact || receipt.details.rejectedSamples.length > 0) && (
+    receipt && hasReceiptProblem(receipt.details) && (
       <Chip key="exceptions" tone="warning" icon={TriangleAlert} label={t('custody.exceptions')} />
     ),
     deadline && !receipt && <HoldTimeChip key="deadline" deadline={deadline} showsAnalysis />,

@@ -10,7 +10,7 @@ import { listActiveCoolers, listReceivedCoolers } from '../../../database/cooler
 import type { CoolerOverview } from '../../../domain/coolers/overview';
 import { useAccount, useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
-import { useSyncPolling } from '../useSyncPolling';
+import { useSyncPolling } from '../../../store/useSyncPolling';
 import { CoolerCard } from './CoolerCard';
 
 const PAGE_SIZE = 15;

@@ -63,8 +63,8 @@ export function PackedSamples({ details, packing }: PackedSamplesProps): ReactNo
             key={id}
             title={name}
             isCode={sampleSet !== null}
-            detail={t('coolers.packing.packedOfTotal', {
-              packedCount: bottles.length,
+            detail={t('fieldwork.bottleProgress', {
+              collectedCount: bottles.length,
               count: details.siblingSetIds.filter((setId) => setId === id).length || bottles.length,
             })}
             trailing={<HoldTimeChip deadline={findEarliestDeadline(listSamples(bottles))} />}

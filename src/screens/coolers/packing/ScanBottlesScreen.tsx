@@ -6,13 +6,13 @@ import { FlatList, View } from 'react-native';
 
 import { Button } from '../../../components/buttons/Button';
 import { Disc } from '../../../components/cards/Disc';
+import { EmptyListText } from '../../../components/feedback/EmptyListText';
 import { FallbackScreen } from '../../../components/navigation/FallbackScreen';
 import { Header } from '../../../components/navigation/Header';
 import { ScreenFrame } from '../../../components/navigation/ScreenFrame';
 import type { ScreenProps } from '../../../components/navigation/types';
 import { Scanner } from '../../../components/scanner/Scanner';
 import { CodeEntryButton } from '../../../components/scanner/CodeEntryButton';
-import { AppText } from '../../../components/text/AppText';
 import { findCoolerContents } from '../../../database/custodyCoolers';
 import { joinDetails } from '../../../domain/text';
 import { useAsyncAction } from '../../../store/useAsyncAction';
@@ -78,11 +78,7 @@ export function ScanBottlesScreen({ navigation, route }: ScreenProps<'ScanBottle
               onUnpack={undo.run}
             />
           )}
-          ListEmptyComponent={
-            <AppText color="muted" className="py-8 text-center">
-              {t('coolers.packing.scanEmpty')}
-            </AppText>
-          }
+          ListEmptyComponent={<EmptyListText text={t('coolers.packing.scanEmpty')} />}
         />
       </View>
     </ScreenFrame>

@@ -14,7 +14,7 @@ import { findCoolerDetails } from '../../../database/coolerPacking';
 import { groupBottles, listSamples } from '../../../domain/coolers/overview';
 import type { Bottle } from '../../../domain/custody/contents';
 import { joinDetails } from '../../../domain/text';
-import { useServices } from '../../../store/hooks';
+import { useWorkspace } from '../../../store/hooks';
 import { useAsyncAction } from '../../../store/useAsyncAction';
 import { useDatabaseQuery } from '../../../store/useQuery';
 import { usePacking } from './usePacking';
@@ -30,7 +30,7 @@ export function SelectBottlesScreen({
   route,
 }: ScreenProps<'SelectBottles'>): ReactNode {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { services, sync } = useWorkspace();
   const query = useDatabaseQuery(findCoolerDetails, route.params.coolerId);
   const { gate, packCodes } = usePacking(route.params.coolerId);
   const [view, setView] = useState<(typeof VIEWS)[number]>('samples');
@@ -40,7 +40,7 @@ export function SelectBottlesScreen({
   const areAllSelected = selectedCodes.length === bottles.length;
   const pack = useAsyncAction(async () => {
     await packCodes(selectedCodes);
-    haptics.signalSuccess();
+    services.haptics.signalSuccess();
     if (navigation.isFocused()) navigation.goBack();
   });
 
@@ -97,6 +97,7 @@ export function SelectBottlesScreen({
           message={t('coolers.packing.noneLeftMessage')}
         />
       }
+      onRefresh={sync.syncNow}
       actions={[pack]}
       footer={footer}
     >

@@ -33,7 +33,7 @@ export function SealMenu({ overview }: { overview: CoolerOverview }): ReactNode 
         items={[
           {
             icon: Printer,
-            label: t('coolers.seal.print'),
+            label: t('printing.printSeal'),
             onPress: () => navigate('PrintSeal', { coolerId }),
           },
           pendingOffer === null && {

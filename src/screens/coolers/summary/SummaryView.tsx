@@ -1,4 +1,3 @@
-import Printer from 'lucide-react-native/icons/printer';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +14,15 @@ import { useAppNavigation } from '../../../components/navigation/useAppNavigatio
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import type { CoolerDetails } from '../../../database/coolerPacking';
 import { describeContents } from '../../../domain/coolers/descriptions';
+import { describeEvent } from '../../../domain/coolers/eventDescriptions';
 import { groupBottles } from '../../../domain/coolers/overview';
+import { hasReceiptProblem } from '../../../domain/coolers/receiptProblems';
 import type { ScannedSeal } from '../../../domain/custody/qrCodes';
 import { FIELD_ROLES } from '../../../domain/roles';
+import { joinDetails } from '../../../domain/text';
 import { useAccount, useWorkspace } from '../../../store/hooks';
 import type { QueryResult } from '../../../store/useQuery';
+import { UnprintedNotice } from '../../printing/UnprintedNotice';
 import { CoolerStatusCard } from '../list/CoolerCard';
 import { SampleGroupCard } from './SampleGroupCard';
 import { SealMenu } from './SealMenu';
@@ -38,9 +41,11 @@ export function SummaryView({ query, details, scannedSeal }: SummaryViewProps): 
   const { sync } = useWorkspace();
   const account = useAccount();
   const nextAction = useNextAction(details, scannedSeal);
-  const { id: coolerId, cooler, project, labName, seal, bottles, timeZone } = details;
+  const { id: coolerId, cooler, project, labName, seal, receipt, bottles, timeZone } = details;
   const controlsSeal =
     seal !== null && cooler.custodianId === account.id && FIELD_ROLES.includes(account.role);
+  const isSealUnprinted =
+    controlsSeal && cooler.status === 'sealed' && !details.printCountByCode[seal.details.sealCode];
   const subtitle = account.role === 'lab' ? project?.name : t('coolers.forLab', { labName });
   return (
     <ListScreen
@@ -54,7 +59,7 @@ export function SummaryView({ query, details, scannedSeal }: SummaryViewProps): 
       query={query}
       items={groupBottles(bottles)}
       renderItem={(group) => (
-        <SampleGroupCard group={group} timeZone={timeZone} showsHoldTime={!details.receipt} />
+        <SampleGroupCard group={group} timeZone={timeZone} showsHoldTime={!receipt} />
       )}
       emptyState={
         <Notice
@@ -69,22 +74,19 @@ export function SummaryView({ query, details, scannedSeal }: SummaryViewProps): 
       footer={nextAction && <Button {...nextAction} isWide />}
     >
       <CoolerStatusCard overview={details} title={t(`coolers.status.${cooler.status}`)} />
-      {controlsSeal &&
-        cooler.status === 'sealed' &&
-        !details.printCountByCode[seal.details.sealCode] && (
-          <Notice
-            tone="warning"
-            icon={Printer}
-            message={t('coolers.seal.notPrinted')}
-            trailing={
-              <Button
-                variant="link"
-                label={t('custody.print')}
-                onPress={() => navigate('PrintSeal', { coolerId })}
-              />
-            }
-          />
-        )}
+      {isSealUnprinted && (
+        <UnprintedNotice
+          title={t('coolers.seal.notPrinted')}
+          onPrint={() => navigate('PrintSeal', { coolerId })}
+        />
+      )}
+      {receipt && (
+        <Notice
+          tone={hasReceiptProblem(receipt.details) ? 'warning' : 'success'}
+          title={t('custody.form.receipt')}
+          message={joinDetails(describeEvent(receipt, timeZone), receipt.note)}
+        />
+      )}
       {details.instructions.map(({ eventId, labInstructions, hasChangedSinceSeal }) => (
         <InstructionPanel
           key={eventId}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Confirmation } from '../../../commands/custody/recipientEvents';
 import { Header } from '../../../components/navigation/Header';
 import type { OfferTicket, ScannedSeal } from '../../../domain/custody/qrCodes';
-import { buildRelinquisherStep } from '../steps/Checklist';
+import { buildRelinquisherStep } from '../steps/checklistSteps';
 import { CompletionStep } from '../steps/CompletionStep';
 import { SealAndPinSteps } from '../steps/SealAndPinSteps';
 

@@ -9,7 +9,7 @@ import { usePositionGate } from '../../../components/position/usePositionGate';
 import { findCoolerOverview } from '../../../database/coolerLists';
 import { useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
-import { buildRecipientSteps } from '../steps/Checklist';
+import { buildOwnPinStep, buildRecipientSteps } from '../steps/checklistSteps';
 import { PinStep } from '../steps/PinStep';
 import { type Recipient, RecipientList } from './RecipientList';
 
@@ -33,7 +33,7 @@ export function HandOverScreen({ navigation, route }: ScreenProps<'HandOver'>): 
           onBack={() => setRecipient(null)}
         />
       }
-      steps={[{ label: t('custody.step.ownPin') }, ...buildRecipientSteps(name)]}
+      steps={[buildOwnPinStep(), ...buildRecipientSteps(name)]}
       message={t('custody.handOver.pinGive', { count: query.data.cooler.bottleCount })}
       gate={gate}
       onConfirm={async (confirmation) => {

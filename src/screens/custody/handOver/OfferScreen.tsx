@@ -16,8 +16,9 @@ import { isOfferAccepted } from '../../../domain/custody/coolerState';
 import { formatOfferQr } from '../../../domain/custody/qrCodes';
 import { useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
-import { useSyncPolling } from '../../coolers/useSyncPolling';
-import { buildRecipientSteps, Checklist } from '../steps/Checklist';
+import { useSyncPolling } from '../../../store/useSyncPolling';
+import { Checklist } from '../steps/Checklist';
+import { buildOwnPinStep, buildRecipientSteps } from '../steps/checklistSteps';
 import { CompletionStep } from '../steps/CompletionStep';
 
 const QR_SIZE = 296;
@@ -71,12 +72,7 @@ export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>): ReactN
       <AppText variant="detail" color="muted" className="text-center">
         {t('custody.handOver.qrHint', { name })}
       </AppText>
-      <Checklist
-        steps={[
-          { label: t('custody.step.ownPinDone'), outcome: 'done' },
-          ...buildRecipientSteps(name),
-        ]}
-      />
+      <Checklist steps={[buildOwnPinStep('done'), ...buildRecipientSteps(name)]} />
       <Button
         variant="link"
         label={t('custody.handOver.cancel')}

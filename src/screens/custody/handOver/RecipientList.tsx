@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Disc } from '../../../components/cards/Disc';
 import { RowCard } from '../../../components/cards/Row';
+import { EmptyListText } from '../../../components/feedback/EmptyListText';
 import { SearchField } from '../../../components/fields/SearchField';
 import { Header } from '../../../components/navigation/Header';
 import { ListScreen } from '../../../components/navigation/ListScreen';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
-import { AppText } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import { listRecipients } from '../../../database/coolerLists';
 import type { CoolerOverview } from '../../../domain/coolers/overview';
 import { getInitials, matchesSearch } from '../../../domain/text';
-import { useAccount } from '../../../store/hooks';
+import { useAccount, useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
 
 const MIN_SEARCHABLE_USER_COUNT = 7;
@@ -33,6 +33,7 @@ export function RecipientList({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const account = useAccount();
+  const { sync } = useWorkspace();
   const query = useDatabaseQuery(listRecipients);
   const [searchText, setSearchText] = useState('');
   const users = query.data?.filter((user) => user.role !== 'lab' && user.id !== account.id);
@@ -40,6 +41,7 @@ export function RecipientList({
     <ListScreen
       header={<Header title={t('custody.handOver.title')} subtitle={cooler.name} />}
       query={query}
+      onRefresh={sync.syncNow}
       items={users?.filter((user) => matchesSearch(searchText, user.displayName))}
       renderItem={({ id, displayName, role }) => (
         <RowCard
@@ -51,9 +53,7 @@ export function RecipientList({
         />
       )}
       emptyState={
-        <AppText color="muted">
-          {t(searchText ? 'common.noMatches' : 'custody.handOver.noPeople')}
-        </AppText>
+        <EmptyListText text={t(searchText ? 'common.noMatches' : 'custody.handOver.noPeople')} />
       }
     >
       <RowCard

@@ -61,7 +61,7 @@ export function ShipCoolerScreen({ route }: ScreenProps<'ShipCooler'>): ReactNod
     return (
       <SealAndPinSteps
         header={header}
-        firstStep={{ label: describeShipment(shipment), outcome: 'done' }}
+        firstStep={{ kind: 'carrier', label: describeShipment(shipment), outcome: 'done' }}
         expectedSeal={{ coolerId, sealCode: cooler.sealCode }}
         pinMessage={t('custody.handOver.pinGive', { count: cooler.bottleCount })}
         onConfirm={async (values) => {

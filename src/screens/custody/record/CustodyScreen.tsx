@@ -109,7 +109,7 @@ export function CustodyScreen({ navigation, route }: ScreenProps<'Custody'>): Re
             <Button
               variant="secondary"
               icon={Printer}
-              label={t('custody.print')}
+              label={t('printing.print')}
               isWide
               isBusy={print.isRunning}
               onPress={() => print.run(record)}

@@ -1,10 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/buttons/Button';
-import { Disc } from '../../../components/cards/Disc';
+import { SuccessMark } from '../../../components/feedback/SuccessMark';
 import { Screen } from '../../../components/navigation/Screen';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
 import { AppText } from '../../../components/text/AppText';
@@ -25,9 +24,7 @@ export function CompletionStep({ title, message, coolerId }: CompletionStepProps
   return (
     <Screen footer={<Button label={t('common.done')} isWide onPress={navigation.popToTop} />}>
       <View className="grow items-center justify-center gap-2 px-4">
-        <View className="mb-3 rounded-full bg-success-tint p-5">
-          <Disc icon={Check} tone="success" isSolid size={88} />
-        </View>
+        <SuccessMark size={96} />
         <AppText variant="title" role="heading" className="text-center">
           {title}
         </AppText>

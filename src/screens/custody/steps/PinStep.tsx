@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import type { Confirmation } from '../../../commands/custody/recipientEvents';
-import { Button } from '../../../components/buttons/Button';
 import { PinPad } from '../../../components/fields/PinPad';
 import { ScreenFrame } from '../../../components/navigation/ScreenFrame';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
 import type { PositionGate } from '../../../components/position/usePositionGate';
 import { useServices } from '../../../store/hooks';
-import { Checklist, type ChecklistStep } from './Checklist';
+import { Checklist } from './Checklist';
+import { type ChecklistStep } from './checklistSteps';
 
 interface PinStepProps {
   header: ReactNode;
@@ -25,6 +25,7 @@ export function PinStep({ header, steps, message, gate, onConfirm }: PinStepProp
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { navigate } = useAppNavigation();
+  // ResetPin acts on the signed-in user, not on a recipient who uses their phone.
   const isOwnPin = useRoute().name !== 'SamePhone';
   const scrollView = useRef<ScrollView>(null);
 
@@ -40,14 +41,16 @@ export function PinStep({ header, steps, message, gate, onConfirm }: PinStepProp
       <ScrollView
         ref={scrollView}
         contentContainerClassName="gap-3 px-gutter py-2"
-        // A small phone shows the whole keypad, and the checklist scrolls above it.
+        // The whole keypad stays in view when large text makes the content overflow.
         onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
       >
         <Checklist steps={steps} />
-        <PinPad title={t('custody.handOver.pinTitle')} message={message} onSubmit={submitPin} />
-        {isOwnPin && (
-          <Button variant="link" label={t('auth.forgotPin')} onPress={() => navigate('ResetPin')} />
-        )}
+        <PinPad
+          title={t('custody.handOver.pinTitle')}
+          message={message}
+          onSubmit={submitPin}
+          onForgotPin={isOwnPin ? () => navigate('ResetPin') : undefined}
+        />
       </ScrollView>
       {gate.prompt}
     </ScreenFrame>

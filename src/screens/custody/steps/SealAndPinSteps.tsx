@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { Confirmation } from '../../../commands/custody/recipientEvents';
 import { usePositionGate } from '../../../components/position/usePositionGate';
 import type { ScannedSeal } from '../../../domain/custody/qrCodes';
-import { buildSteps, type ChecklistStep } from './Checklist';
+import { buildSteps, type ChecklistStep } from './checklistSteps';
 import { PinStep } from './PinStep';
 import { SealScanStep, type SealScanStepProps } from './SealScanStep';
 

@@ -7,7 +7,8 @@ import { findCoolerState } from '../../../database/custodyCoolers';
 import { readSealScan } from '../../../domain/custody/checks';
 import type { ScannedSeal } from '../../../domain/custody/qrCodes';
 import { useWorkspace } from '../../../store/hooks';
-import { Checklist, type ChecklistStep } from './Checklist';
+import { Checklist } from './Checklist';
+import { type ChecklistStep } from './checklistSteps';
 
 export interface SealScanStepProps {
   header: ReactNode;

@@ -15,7 +15,7 @@ import { GpsChip } from '../../../components/position/GpsChip';
 import { type CollectionState, findCollectionState } from '../../../database/fieldworkLocations';
 import { findWorkBlocker } from '../../../domain/fieldwork/collection';
 import { joinInstructions } from '../../../domain/fieldwork/descriptions';
-import { useAccount } from '../../../store/hooks';
+import { useAccount, useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
 import { BlockerNotice } from '../BlockerNotice';
 import { SampleGroups } from './SampleGroups';
@@ -24,6 +24,7 @@ import { useCollection } from './useCollection';
 function BlankList({ state }: { state: CollectionState }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
+  const { sync } = useWorkspace();
   const { event, plannedSamples, sampleSets } = state;
   const blocker = findWorkBlocker(state, useAccount());
   const collection = useCollection(state, (sampleIds) => navigate('PrintLabels', { sampleIds }));
@@ -32,6 +33,7 @@ function BlankList({ state }: { state: CollectionState }): ReactNode {
     <Screen
       header={<Header title={t('fieldwork.blanks.title')} subtitle={event.name} />}
       actions={[collection.start]}
+      onRefresh={sync.syncNow}
       footer={
         blocker === null && (
           <Button

@@ -73,6 +73,7 @@ export function CollectSheet(props: CollectSheetProps): ReactNode {
           ? t('fieldwork.collect.title', { name: location.name })
           : t('fieldwork.collect.titleBlanks')
       }
+      hasUnsavedEdits={reasonText !== ''}
       onClose={onClose}
       footer={
         <View className="flex-1 gap-3">

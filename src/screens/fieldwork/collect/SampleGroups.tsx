@@ -1,11 +1,8 @@
-import Printer from 'lucide-react-native/icons/printer';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { Button } from '../../../components/buttons/Button';
 import { RowGroup } from '../../../components/cards/Card';
-import { Notice } from '../../../components/feedback/Notice';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
 import { AppText } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
@@ -13,6 +10,7 @@ import type { CollectionState } from '../../../database/fieldworkLocations';
 import type { CollectionLine } from '../../../domain/fieldwork/collection';
 import { describeMaterial } from '../../../domain/fieldwork/descriptions';
 import { groupLocationSamples } from '../../../domain/fieldwork/sampleGroups';
+import { UnprintedNotice } from '../../printing/UnprintedNotice';
 import { SampleLineRow } from './SampleLineRow';
 
 interface SampleGroupsProps {
@@ -28,17 +26,9 @@ export function SampleGroups({ state, onCollect }: SampleGroupsProps): ReactNode
   return (
     <>
       {sampleIds.length > 0 && (
-        <Notice
-          tone="warning"
-          icon={Printer}
+        <UnprintedNotice
           title={t('fieldwork.unprinted', { count: sampleIds.length })}
-          trailing={
-            <Button
-              variant="link"
-              label={t('fieldwork.print')}
-              onPress={() => navigate('PrintLabels', { sampleIds })}
-            />
-          }
+          onPrint={() => navigate('PrintLabels', { sampleIds })}
         />
       )}
       {groupLocationSamples(state).map((group) => (

@@ -8,6 +8,7 @@ import { Button } from '../../../components/buttons/Button';
 import { Chip } from '../../../components/cards/Chip';
 import { Row } from '../../../components/cards/Row';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
+import { LowAccuracyLabel } from '../../../components/position/LowAccuracyLabel';
 import { AppText } from '../../../components/text/AppText';
 import type { CollectionLine } from '../../../domain/fieldwork/collection';
 import { getLineName } from '../../../domain/fieldwork/descriptions';
@@ -81,11 +82,7 @@ export function SampleLineRow({ row, project, onCollect }: SampleLineRowProps): 
           {t('fieldwork.bottleProgress', { collectedCount: samples.length, count })}
         </AppText>
       )}
-      {samples.some((sample) => sample.isLowAccuracy) && (
-        <AppText variant="captionStrong" color="danger">
-          {t('position.lowAccuracy')}
-        </AppText>
-      )}
+      {samples.some((sample) => sample.isLowAccuracy) && <LowAccuracyLabel />}
     </Row>
   );
 }

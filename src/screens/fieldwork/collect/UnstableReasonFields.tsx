@@ -23,17 +23,17 @@ export function UnstableReasonFields({
   return (
     <>
       <Notice tone="warning" message={t('fieldwork.collect.unstableMessage')} />
-      <TextField
-        label={t('fieldwork.collect.unstableLabel')}
-        value={text}
-        error={error}
-        onChangeText={onChange}
-      />
       <ChoiceField
         label={t('common.suggestions')}
         options={suggestions.map((value) => ({ value, label: value }))}
         value={text}
         onChange={onChange}
+      />
+      <TextField
+        label={t('fieldwork.collect.unstableLabel')}
+        value={text}
+        error={error}
+        onChangeText={onChange}
       />
     </>
   );

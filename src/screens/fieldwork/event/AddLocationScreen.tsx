@@ -14,7 +14,7 @@ import { SelectField } from '../../../components/fields/SelectField';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import type { ScreenProps } from '../../../components/navigation/types';
-import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard';
+import { useEditor } from '../../../components/navigation/useEditor';
 import { GpsChip } from '../../../components/position/GpsChip';
 import { usePosition } from '../../../components/position/usePosition';
 import { AppText } from '../../../components/text/AppText';
@@ -36,39 +36,39 @@ export function AddLocationScreen({ navigation, route }: ScreenProps<'AddLocatio
   const workspace = useWorkspace();
   const position = usePosition();
   const { data: siteLocations = [] } = useDatabaseQuery(listUnplannedLocations, eventId);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: standardSchemaResolver(schema),
     defaultValues: { name: '', type: 'well' as const },
   });
+  const { control } = form;
   const { field: typeField } = useController({ control, name: 'type' });
-  const guard = useDiscardGuard(formState.isDirty);
 
-  function openLocation(locationId: string): void {
-    guard.allowLeaving();
+  const openLocation = (locationId: string): void =>
     navigation.replace('LocationWork', { eventId, locationId });
-  }
-  const addExisting = useAsyncAction(async (locationId: string) => {
-    await updateVisit(workspace, { eventId, locationId }, {});
-    openLocation(locationId);
-  });
-  const addNew = useAsyncAction(() =>
-    handleSubmit(async (values) => {
+  const { save, allowLeaving, dialog } = useEditor(form, {
+    saveValues(values) {
       const stamp = position.readStamp();
       const { lat, lon } = stamp.isLowAccuracy ? { lat: null, lon: null } : stamp;
-      openLocation((await addFieldLocation(workspace, eventId, { ...values, lat, lon })).id);
-    })(),
-  );
+      return addFieldLocation(workspace, eventId, { ...values, lat, lon });
+    },
+    leaveEditor: (location: Location) => openLocation(location.id),
+  });
+  const addExisting = useAsyncAction(async (locationId: string) => {
+    await updateVisit(workspace, { eventId, locationId }, {});
+    allowLeaving();
+    openLocation(locationId);
+  });
 
   return (
     <Screen
       header={<Header title={t('fieldwork.newLocation.title')} />}
-      actions={[addExisting, addNew]}
+      actions={[addExisting, save]}
       footer={
         <Button
           label={t('fieldwork.newLocation.confirm')}
           isWide
-          isBusy={addNew.isRunning}
-          onPress={addNew.run}
+          isBusy={save.isRunning}
+          onPress={save.run}
         />
       }
     >
@@ -107,7 +107,7 @@ export function AddLocationScreen({ navigation, route }: ScreenProps<'AddLocatio
           `fieldwork.newLocation.${position.stamp.isLowAccuracy ? 'positionMissing' : 'positionHint'}`,
         )}
       </AppText>
-      {guard.dialog}
+      {dialog}
     </Screen>
   );
 }

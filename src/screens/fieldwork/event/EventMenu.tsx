@@ -34,7 +34,7 @@ export function EventMenu({ event, canFinish }: EventMenuProps): ReactNode {
         },
         {
           icon: PackagePlus,
-          label: t('fieldwork.packCooler'),
+          label: t('coolers.pack'),
           onPress: () => navigate('NewCooler', { projectId }),
         },
         canFinish && {

@@ -13,7 +13,7 @@ interface LocationFooterProps {
   overview: LocationOverview;
   onCollect(lines: CollectionLine[]): void;
   onMarkDone(): void;
-  onClose(outcome: LocationVisit['outcome'], reason: string): Promise<void>;
+  onSaveOutcome(outcome: LocationVisit['outcome'], reason: string): Promise<void>;
 }
 
 function NextStepButton({ overview }: { overview: LocationOverview }): ReactNode {
@@ -41,7 +41,7 @@ export function LocationFooter({
   overview,
   onCollect,
   onMarkDone,
-  onClose,
+  onSaveOutcome,
 }: LocationFooterProps): ReactNode {
   const { t } = useTranslation();
   const [isClosing, setIsClosing] = useState(false);
@@ -72,7 +72,7 @@ export function LocationFooter({
           message={t('fieldwork.location.closeMessage')}
           suggestions={Object.values(t('fieldwork.location.closeReasons', { returnObjects: true }))}
           confirmLabel={t('fieldwork.location.close')}
-          onSubmit={(reason) => onClose(outcome, reason)}
+          onSubmit={(reason) => onSaveOutcome(outcome, reason)}
           onClose={() => setIsClosing(false)}
         />
       )}

@@ -38,12 +38,10 @@ export function LocationNotes({ overview, visitKey }: LocationNotesProps): React
           }
           onPress={() => setIsEditing(true)}
         />
-        {readingCount > 0 && (
-          <Row
-            title={t('fieldwork.location.readings', { count: readingCount })}
-            onPress={() => navigate('Readings', visitKey)}
-          />
-        )}
+        <Row
+          title={t('fieldwork.location.readings', { count: readingCount })}
+          onPress={() => navigate('Readings', visitKey)}
+        />
         {visit?.unstableReason ? (
           <Row title={t('fieldwork.location.unstable')} detail={visit.unstableReason} />
         ) : null}

@@ -24,12 +24,12 @@ export function LocationTools({ visitKey, photoCount }: LocationToolsProps): Rea
       <View className="flex-row gap-2">
         <ActionTile
           icon={PencilLine}
-          label={t('fieldwork.location.addReading')}
+          label={t('readings.add.title')}
           onPress={() => navigate('AddReading', visitKey)}
         />
         <ActionTile
           icon={ChartLine}
-          label={t('fieldwork.location.purgeLog')}
+          label={t('readings.purge.title')}
           onPress={() => navigate('PurgeLog', visitKey)}
         />
         <ActionTile

@@ -58,13 +58,14 @@ function LocationWorkContent({ overview }: { overview: LocationOverview }): Reac
         />
       }
       actions={[collection.start, setOutcome]}
+      onRefresh={workspace.sync.syncNow}
       footer={
         blocker === null && (
           <LocationFooter
             overview={overview}
             onCollect={collection.start.run}
             onMarkDone={() => setOutcome.run('done')}
-            onClose={saveOutcome}
+            onSaveOutcome={saveOutcome}
           />
         )
       }

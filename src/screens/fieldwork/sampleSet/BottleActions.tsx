@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
-import Link from 'lucide-react-native/icons/link';
 import Printer from 'lucide-react-native/icons/printer';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -65,6 +65,7 @@ export function BottleActions({ selection, timeZone, onChange }: BottleActionsPr
     );
   }
   const isEditable = time !== null;
+  const isInField = bottles.every(({ status }) => status === 'collected' || status === 'packed');
   const isPrinted = bottles.some((bottle) => bottle.labelPrintCount > 0);
   return (
     <MenuSheet
@@ -72,13 +73,13 @@ export function BottleActions({ selection, timeZone, onChange }: BottleActionsPr
       onClose={closeSheet}
       items={[
         count === 1 && {
-          icon: Link,
-          label: t('fieldwork.set.custody'),
+          icon: ShieldCheck,
+          label: t('custody.title'),
           onPress: () => navigate('Custody', { sampleId: sampleIds[0]! }),
         },
         isEditable && {
           icon: Printer,
-          label: t(isPrinted ? 'fieldwork.set.reprint' : 'fieldwork.set.print', { count }),
+          label: t(isPrinted ? 'printing.reprintLabels' : 'printing.printLabels', { count }),
           onPress: () => navigate('PrintLabels', { sampleIds }),
         },
         isEditable && {
@@ -86,7 +87,7 @@ export function BottleActions({ selection, timeZone, onChange }: BottleActionsPr
           label: t('fieldwork.correction.title'),
           onPress: () => onChange({ ...selection, action: 'correct' }),
         },
-        isEditable && {
+        isInField && {
           icon: Ban,
           label: t('fieldwork.void.confirm', { count }),
           isDestructive: true,

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/cards/Chip';
 import { HoldTimeChip } from '../../../components/cards/HoldTimeChip';
 import { RowCard } from '../../../components/cards/Row';
+import { VoidChip } from '../../../components/cards/VoidChip';
 import { PositionLine } from '../../../components/position/PositionLine';
 import { AppText } from '../../../components/text/AppText';
 import type { SetBottle } from '../../../database/samples';
@@ -48,19 +49,16 @@ export function BottleCard({ bottle, timeZone, onPress }: BottleCardProps): Reac
         </AppText>
       )}
       <ChipRow className="mt-2">
-        <Chip
-          {...STATUS_CHIPS[status]}
-          label={
-            voidReason
-              ? t('fieldwork.set.voided', { reason: voidReason })
-              : t(`fieldwork.set.status.${status}`)
-          }
-        />
+        {voidReason ? (
+          <VoidChip reason={voidReason} />
+        ) : (
+          <Chip {...STATUS_CHIPS[status]} label={t(`fieldwork.set.status.${status}`)} />
+        )}
         {labelPrintCount === 0 && !voidReason && (
           <Chip tone="warning" icon={Printer} label={t('fieldwork.set.labelNotPrinted')} />
         )}
         {labelPrintCount > 1 && (
-          <Chip icon={Printer} label={t('fieldwork.set.printCount', { count: labelPrintCount })} />
+          <Chip icon={Printer} label={t('printing.printCount', { count: labelPrintCount })} />
         )}
         {status !== 'received' && status !== 'rejected' && (
           <HoldTimeChip deadline={getHoldDeadline(bottle)} />

@@ -11,6 +11,7 @@ import { Header } from '../../../components/navigation/Header';
 import { ListScreen } from '../../../components/navigation/ListScreen';
 import type { ScreenProps } from '../../../components/navigation/types';
 import { findSampleSetDetails } from '../../../database/samples';
+import { useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
 import { BottleActions, type BottleSelection } from './BottleActions';
 import { BottleCard } from './BottleCard';
@@ -18,6 +19,7 @@ import { SetSummary } from './SetSummary';
 
 export function SampleSetScreen({ navigation, route }: ScreenProps<'SampleSet'>): ReactNode {
   const { t } = useTranslation();
+  const { sync } = useWorkspace();
   const query = useDatabaseQuery(findSampleSetDetails, route.params.sampleSetId);
   const [selection, setSelection] = useState<BottleSelection | null>(null);
   if (!query.data) return <FallbackScreen title={t('fieldwork.set.title')} query={query} />;
@@ -49,7 +51,7 @@ export function SampleSetScreen({ navigation, route }: ScreenProps<'SampleSet'>)
             <Button
               variant={isReprint ? 'secondary' : 'primary'}
               icon={Printer}
-              label={t(isReprint ? 'fieldwork.set.reprint' : 'fieldwork.set.print', {
+              label={t(isReprint ? 'printing.reprintLabels' : 'printing.printLabels', {
                 count: sampleIds.length,
               })}
               isWide
@@ -59,6 +61,7 @@ export function SampleSetScreen({ navigation, route }: ScreenProps<'SampleSet'>)
         }
         query={query}
         items={bottles}
+        onRefresh={sync.syncNow}
         renderItem={(bottle) => (
           <BottleCard
             bottle={bottle}

@@ -5,8 +5,10 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChipRow } from '../../../components/cards/Chip';
 import { Disc } from '../../../components/cards/Disc';
 import { RowCard } from '../../../components/cards/Row';
+import { VoidChip } from '../../../components/cards/VoidChip';
 import { PositionLine } from '../../../components/position/PositionLine';
 import { AppText } from '../../../components/text/AppText';
 import type { LocationReadings } from '../../../database/readings';
@@ -14,7 +16,7 @@ import { describeMeasurement } from '../../../domain/readings/parameters';
 import type { ReadingGroup } from '../../../domain/readings/readingGroups';
 import { describeWaterElevation } from '../../../domain/readings/waterLevel';
 import { formatDateTime } from '../../../domain/times';
-import { ReadingSheet, VoidLabel } from './ReadingSheet';
+import { ReadingSheet } from './ReadingSheet';
 
 const ICONS = { manual: PencilLine, bluetooth: Bluetooth, purge: ChartLine };
 
@@ -47,12 +49,13 @@ export function ReadingCard({ records, group: { id, readings } }: ReadingCardPro
         }
         onPress={() => setIsOpen(true)}
       >
-        {isVoided ? (
-          <VoidLabel reading={firstReading} />
-        ) : (
-          summary && <AppText variant="detail">{summary}</AppText>
-        )}
+        {summary && !isVoided ? <AppText variant="detail">{summary}</AppText> : null}
         <PositionLine position={firstReading} />
+        {isVoided && (
+          <ChipRow className="mt-2">
+            <VoidChip reason={firstReading.voidReason} />
+          </ChipRow>
+        )}
       </RowCard>
       {isOpen && <ReadingSheet records={records} groupId={id} onClose={() => setIsOpen(false)} />}
     </>

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { voidReadings } from '../../../commands/readings/voidReadings';
 import { Button } from '../../../components/buttons/Button';
 import { RowGroup } from '../../../components/cards/Card';
+import { ChipRow } from '../../../components/cards/Chip';
 import { Row } from '../../../components/cards/Row';
+import { VoidChip } from '../../../components/cards/VoidChip';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
 import { PositionLine } from '../../../components/position/PositionLine';
 import { ReasonSheet } from '../../../components/sheets/ReasonSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { AppText } from '../../../components/text/AppText';
 import type { LocationReadings } from '../../../database/readings';
 import { findRecord } from '../../../database/records';
 import { describeMeasurement, summarizeMeasurements } from '../../../domain/readings/parameters';
@@ -22,15 +23,6 @@ import { useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
 
 const VOID_SUGGESTIONS = ['typingError', 'wrongLocation', 'meterFault'] as const;
-
-export function VoidLabel({ reading }: { reading: Reading }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <AppText variant="label" color="danger">
-      {t('readings.void.label', { reason: reading.voidReason })}
-    </AppText>
-  );
-}
 
 function VoidSheet({ readings, onClose }: { readings: Reading[]; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -120,7 +112,11 @@ export function ReadingSheet({ records, groupId, onClose }: ReadingSheetProps): 
               )
             }
           >
-            {reading.voidReason ? <VoidLabel reading={reading} /> : null}
+            {reading.voidReason ? (
+              <ChipRow className="mt-2">
+                <VoidChip reason={reading.voidReason} />
+              </ChipRow>
+            ) : null}
             {reading.takenAt !== firstReading.takenAt && (
               <PositionLine timeText={formatTakenAt(reading)} position={reading} />
             )}

@@ -12,14 +12,8 @@ import {
   type MeterChannel,
   STABLE_VALUE_COUNT,
 } from '../../../domain/meters/channels';
-import { joinDetails } from '../../../domain/text';
-import { t as translate } from '../../../i18n';
 import type { MeterState } from '../../../services/meter/MeterLink';
-
-export function describeMeterState({ status, meter }: MeterState): string {
-  if (status === 'disconnected') return translate('meters.bar.none');
-  return joinDetails(translate(`meters.status.${status}`), meter?.name);
-}
+import { describeMeterState } from './describeMeterState';
 
 function ChannelValues({ channel }: { channel: MeterChannel }): ReactNode {
   const { t } = useTranslation();

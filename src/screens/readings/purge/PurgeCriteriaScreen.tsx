@@ -9,8 +9,7 @@ import { FallbackScreen } from '../../../components/navigation/FallbackScreen';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import type { ScreenProps } from '../../../components/navigation/types';
-import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
-import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard';
+import { useEditor } from '../../../components/navigation/useEditor';
 import { AppText } from '../../../components/text/AppText';
 import { findRecord } from '../../../database/records';
 import {
@@ -22,34 +21,29 @@ import { getParameterLabel, getParameterUnit } from '../../../domain/readings/pa
 import { DEFAULT_PURGE_CRITERIA, getPurgeCriteria } from '../../../domain/readings/stabilization';
 import type { Project } from '../../../domain/records';
 import { useWorkspace } from '../../../store/hooks';
-import { useAsyncAction } from '../../../store/useAsyncAction';
 import { useDatabaseQuery } from '../../../store/useQuery';
 import { CriterionCard } from './CriterionCard';
 
 function CriteriaForm({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const defaultValues = buildCriteriaForm(getPurgeCriteria(project));
-  const { control, formState, handleSubmit, reset } = useForm({
+  const form = useForm({
     resolver: standardSchemaResolver(criteriaFormSchema),
     defaultValues,
   });
-  const guard = useDiscardGuard(formState.isDirty);
-  const save = useAsyncAction(() =>
-    handleSubmit(async (output) => {
-      await updateProject(workspace, { id: project.id, purgeCriteria: listUsedCriteria(output) });
-      guard.allowLeaving();
-      navigation.goBack();
-    })(),
-  );
+  const { save, dialog } = useEditor(form, {
+    saveValues: (values) =>
+      updateProject(workspace, { id: project.id, purgeCriteria: listUsedCriteria(values) }),
+  });
+
   const footer = (
     <>
       <Button
         variant="secondary"
         label={t('readings.criteria.restore')}
         onPress={() =>
-          reset(buildCriteriaForm(DEFAULT_PURGE_CRITERIA), { keepDefaultValues: true })
+          form.reset(buildCriteriaForm(DEFAULT_PURGE_CRITERIA), { keepDefaultValues: true })
         }
       />
       <Button label={t('common.save')} isWide isBusy={save.isRunning} onPress={save.run} />
@@ -67,13 +61,13 @@ function CriteriaForm({ project }: { project: Project }): ReactNode {
       {defaultValues.criteria.map(({ parameter }, index) => (
         <CriterionCard
           key={parameter}
-          control={control}
+          control={form.control}
           index={index}
           label={getParameterLabel(parameter)}
           unit={getParameterUnit(parameter, project.lengthUnit)}
         />
       ))}
-      {guard.dialog}
+      {dialog}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { LowAccuracyLabel } from '../../../components/position/LowAccuracyLabel';
 import { AppText } from '../../../components/text/AppText';
 import type { LocationReadings } from '../../../database/readings';
 import { formatDecimal } from '../../../domain/numbers';
@@ -85,9 +86,7 @@ export function PurgeTable({
                   {formatRowTime(row)}
                 </AppText>
                 {Object.values(row.readings).some((reading) => reading.isLowAccuracy) && (
-                  <AppText variant="captionStrong" color="danger" {...CELL_TEXT_PROPS}>
-                    {t('position.lowAccuracy')}
-                  </AppText>
+                  <LowAccuracyLabel {...CELL_TEXT_PROPS} />
                 )}
               </View>
             </Pressable>

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { startInterval } from '../../services/clock/Clock';
-import { useWorkspace } from '../../store/hooks';
+import { startInterval } from '../services/clock/Clock';
+import { useWorkspace } from './hooks';
 
 /** Syncs while the screen waits for another phone. After a failure, the retry schedule applies. */
 export function useSyncPolling(intervalMs: number): void {
