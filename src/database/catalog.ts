@@ -3,10 +3,13 @@ import { compareNames } from '../domain/text';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 import { listRecords } from './records';
 
-/** Returns the entries that are not deleted: water, soil, other, then air, each in name order. */
+const MATRIX_RANKS = { water: 0, soil: 1, other: 2, air: 3 };
+
+/** Returns the entries that are not deleted, ordered by matrix, then name. */
 export async function listCatalog(executor: SqlExecutor): Promise<Analysis[]> {
   const analyses = await listRecords(executor, 'analyses', "WHERE NOT data ->> 'isDeleted'");
   return analyses.sort(
-    (left, right) => compareNames(right.matrix, left.matrix) || compareNames(left.name, right.name),
+    (left, right) =>
+      MATRIX_RANKS[left.matrix] - MATRIX_RANKS[right.matrix] || compareNames(left.name, right.name),
   );
 }

@@ -11,7 +11,7 @@ import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 import { loadBottles, loadCoolerStates } from './custodyCoolers';
 import { IN_JSON_ARRAY, listRecords } from './records';
 
-interface BottleState {
+export interface BottleState {
   status: BottleStatus;
   cooler: Cooler | null;
   isSealed: boolean;

@@ -1,6 +1,8 @@
 import { indexById } from '../domain/collections';
-import type { Location, Photo, Project, SamplingEvent } from '../domain/records';
+import type { WorkContext } from '../domain/fieldwork/collection';
+import type { Photo } from '../domain/records';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
+import { findWorkContext } from './fieldwork';
 import { listUploads, type PhotoUpload } from './photoUploads';
 import { findRecord, listRecords, listRecordsByKey } from './records';
 
@@ -11,10 +13,7 @@ export interface AlbumPhoto extends Photo {
 }
 
 /** The photos of one location, or of the site, in one event. */
-export interface Album {
-  project: Project;
-  event: SamplingEvent;
-  location: Location | null;
+export interface Album extends WorkContext {
   photos: AlbumPhoto[];
 }
 
@@ -46,9 +45,8 @@ export async function findAlbum(
   eventId: string,
   locationId: string | null,
 ): Promise<Album | null> {
-  const event = await findRecord(executor, 'samplingEvents', eventId);
-  const project = event && (await findRecord(executor, 'projects', event.projectId));
-  if (!event || !project) return null;
+  const context = await findWorkContext(executor, eventId, locationId);
+  if (context === null) return null;
   const photos = await listPhotos(executor, eventId, locationId);
   const uploads = indexById(
     await listUploads(
@@ -59,9 +57,7 @@ export async function findAlbum(
   const authorIds = photos.map((photo) => photo.takenBy);
   const authors = indexById(await listRecordsByKey(executor, 'users', 'id', authorIds));
   return {
-    project,
-    event,
-    location: await findRecord(executor, 'locations', locationId),
+    ...context,
     photos: photos.map((photo) => ({
       ...photo,
       upload: uploads.get(photo.id) ?? null,

@@ -1,15 +1,15 @@
+import type { WorkContext } from '../domain/fieldwork/collection';
 import { groupPurgeRows } from '../domain/readings/purgeRows';
 import { assessStabilization, getPurgeCriteria } from '../domain/readings/stabilization';
-import type { Location, Project, Reading, SamplingEvent } from '../domain/records';
+import type { Location, Reading } from '../domain/records';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
-import { findRecord, listRecords } from './records';
+import { findWorkContext } from './fieldwork';
+import { listRecords } from './records';
 
 export type VisitKey = Pick<Reading, 'eventId' | 'locationId'>;
 
-export interface LocationReadings {
+export interface LocationReadings extends WorkContext {
   visitKey: VisitKey;
-  project: Project;
-  event: SamplingEvent;
   location: Location;
   /** Oldest first, voided ones included. */
   readings: Reading[];
@@ -27,13 +27,11 @@ export async function findLocationReadings(
   eventId: string,
   locationId: string,
 ): Promise<LocationReadings | null> {
-  const event = await findRecord(executor, 'samplingEvents', eventId);
-  const location = await findRecord(executor, 'locations', locationId);
-  const project = await findRecord(executor, 'projects', event?.projectId ?? null);
-  if (!event || !location || !project) return null;
+  const context = await findWorkContext(executor, eventId, locationId);
+  if (!context?.location) return null;
   const clauses = 'WHERE eventId = ? AND locationId = ? ORDER BY +takenAt, rowid';
   const readings = await listRecords(executor, 'readings', clauses, [eventId, locationId]);
-  return { visitKey: { eventId, locationId }, project, event, location, readings };
+  return { ...context, location: context.location, visitKey: { eventId, locationId }, readings };
 }
 
 export async function findLatestWaterLevel(

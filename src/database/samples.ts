@@ -1,12 +1,10 @@
 import type { WorkContext } from '../domain/fieldwork/collection';
 import type { LocationVisit, Sample, SampleSet } from '../domain/records';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
-import { loadBottleStates } from './custodyBottles';
+import { type BottleState, loadBottleStates } from './custodyBottles';
 import { findVisit, findWorkContext, listSetSamples } from './fieldwork';
 import { countPrintsByCode } from './labels';
 import { findRecord, listRecordsByKey } from './records';
-
-type BottleState = Awaited<ReturnType<typeof loadBottleStates>>[string];
 
 export type SetBottle = Sample & BottleState & { labelPrintCount: number };
 

@@ -7,7 +7,7 @@ export type LengthUnit = Project['lengthUnit'];
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
-const METERS_PER_UNIT = { ft: 0.3048, mi: 1609.344, m: 1, km: 1000 };
+export const METERS_PER_UNIT = { ft: 0.3048, mi: 1609.344, m: 1, km: 1000 };
 const LONG_UNITS = { ft: 'mi', m: 'km' } as const;
 const COMPASS_DIRECTIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 

@@ -26,7 +26,7 @@ export function isTooWarm(temperatureC: number | null, bottles: readonly Sample[
 }
 
 function checkTripBlank({ packedBottles, sampleSets }: PackingState): string | null {
-  // An air canister travels without a trip blank.
+  // An air canister needs no trip blank.
   const airSetIds = new Set(sampleSets.filter((set) => set.matrix === 'air').map((set) => set.id));
   const hasVolatiles = packedBottles.some(
     ({ sampleSetId, analyses }) =>

@@ -1,7 +1,8 @@
 import { AppError } from '../../domain/AppError';
 import type { PositionStamp } from '../../domain/position';
+import { FIELD_ROLES } from '../../domain/roles';
 import { cleanText } from '../../domain/text';
-import { createCoolerEvent } from '../custody/createEvent';
+import { createCoolerEvent } from '../custody/createCustodyEvent';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
 import { buildEventRows, getSealedCooler } from './heldCooler';
@@ -19,7 +20,7 @@ export function openCooler(
 ): Promise<void> {
   return runCommand(workspace, async (scope) => {
     const { role } = scope.account;
-    if (role === 'courier' || role === 'lab') {
+    if (!FIELD_ROLES.includes(role)) {
       throw new AppError('forbidden', `Role ${role} may not open a cooler.`);
     }
     const state = await getSealedCooler(scope, coolerId);

@@ -4,7 +4,7 @@ import { findLatestEvent } from '../../domain/custody/order';
 import type { PositionStamp } from '../../domain/position';
 import { joinDetails } from '../../domain/text';
 import { t } from '../../i18n';
-import { createEvent } from '../custody/createEvent';
+import { createCustodyEvent } from '../custody/createCustodyEvent';
 import type { CommandScope } from '../runCommand';
 
 export interface PackingValues {
@@ -22,7 +22,7 @@ export function createPackingEvents<Type extends 'packed' | 'unpacked'>(
 ): Promise<EventOf<Type>[]> {
   const latestEvents = bottles.flatMap((bottle) => findLatestEvent(bottle.events) ?? []);
   const pendingEvents = latestEvents.map((previous) =>
-    createEvent<'packed' | 'unpacked'>(scope, {
+    createCustodyEvent<'packed' | 'unpacked'>(scope, {
       type,
       subjectType: 'sample',
       subjectId: previous.subjectId,

@@ -3,7 +3,7 @@ import { AppError } from '../../domain/AppError';
 import { type EventOf, filterEvents } from '../../domain/custody/events';
 import { createSealCode } from '../../domain/custody/qrCodes';
 import type { PositionStamp } from '../../domain/position';
-import { createCoolerEvent } from '../custody/createEvent';
+import { createCoolerEvent } from '../custody/createCustodyEvent';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
 import { buildEventRows, getOpenCooler, replaceContents } from './heldCooler';

@@ -6,7 +6,7 @@ import type { ScannedSeal } from '../../domain/custody/qrCodes';
 import { pickRecordPosition, type PositionStamp } from '../../domain/position';
 import type { Schemas, TransferOffer, User } from '../../domain/records';
 import { cleanText } from '../../domain/text';
-import { createEvent, type EventScope } from './createEvent';
+import { createCustodyEvent, type EventScope } from './createCustodyEvent';
 
 /** What each party to a hand-over supplies. */
 export interface Confirmation {
@@ -32,7 +32,7 @@ export function createTransferEvent(
   fromUserName: string,
   position: PositionStamp,
 ): Promise<EventOf<'relinquished_received'>> {
-  return createEvent(scope, {
+  return createCustodyEvent(scope, {
     type: 'relinquished_received',
     subjectType: 'cooler',
     subjectId: offer.coolerId,
@@ -77,7 +77,7 @@ export function createReceiptEvent(
     throw new AppError('wrong_lab', `Cooler ${cooler.id} is sealed for lab ${cooler.labId}.`);
   }
   const { isSealIntact, temperatureC, isIcePresent } = condition;
-  return createEvent(scope, {
+  return createCustodyEvent(scope, {
     type: 'lab_received',
     subjectType: 'cooler',
     subjectId: cooler.id,

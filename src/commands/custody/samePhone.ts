@@ -7,7 +7,7 @@ import type { ScannedSeal } from '../../domain/custody/qrCodes';
 import type { Schemas, TransferOffer, User } from '../../domain/records';
 import { type ApiClient, createApiClient, unwrapReply } from '../../services/api/apiClient';
 import type { Workspace } from '../Workspace';
-import type { EventScope } from './createEvent';
+import type { EventScope } from './createCustodyEvent';
 import {
   type Confirmation,
   createReceiptEvent,

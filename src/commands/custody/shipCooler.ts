@@ -6,7 +6,7 @@ import { runCommand } from '../runCommand';
 import { verifyPin } from '../session/pinVerifier';
 import type { Workspace } from '../Workspace';
 import { buildOffer } from './buildOffer';
-import { createCoolerEvent } from './createEvent';
+import { createCoolerEvent } from './createCustodyEvent';
 import type { Confirmation } from './recipientEvents';
 
 interface ShipmentValues extends Confirmation {

@@ -8,6 +8,7 @@ import { formatSampleCode } from '../../domain/fieldwork/sampleCodes';
 import {
   buildSetName,
   getMaterialKey,
+  isBlindDuplicate,
   isParentOf,
   pickMaterial,
 } from '../../domain/fieldwork/sampleSets';
@@ -56,8 +57,14 @@ export async function buildSetCollection(
   const material = pickMaterial(lines[0]);
   const date = getCalendarDate(now, project.timeZone);
   const bottleLines = lines.flatMap((line) => Array<CollectionLine>(line.count).fill(line));
-  const isBlind = material.qcType === 'field_duplicate';
-  const numbers = await reserveBottleNumbers(transaction, project.id, bottleLines.length, isBlind);
+  // A number adjacent to its source's would identify that source.
+  const isFromEnd = isBlindDuplicate(material);
+  const numbers = await reserveBottleNumbers(
+    transaction,
+    project.id,
+    bottleLines.length,
+    isFromEnd,
+  );
   const sampleSet = findJoinableSet(request, date) ?? {
     ...material,
     id: crypto.createUuid(),

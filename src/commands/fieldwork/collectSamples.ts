@@ -11,7 +11,7 @@ import {
 import { getMaterialKey, hasParent } from '../../domain/fieldwork/sampleSets';
 import type { PositionStamp } from '../../domain/position';
 import type { ActionData, CustodyEvent, Sample, SampleSet } from '../../domain/records';
-import { createCollectedEvent } from '../custody/createEvent';
+import { createCollectedEvent } from '../custody/createCustodyEvent';
 import { type CommandScope, runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
 import { buildSetCollection, type SetCollection } from './buildSetCollection';

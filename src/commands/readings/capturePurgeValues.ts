@@ -11,7 +11,7 @@ export async function capturePurgeValues(workspace: Workspace, visitKey: VisitKe
   await runCommand(workspace, async ({ transaction, now }) => {
     const draftKey = buildPurgeDraftKey(visitKey);
     const { texts, capture } = await readDraft(transaction, draftKey);
-    // Left in place, a value of an earlier capture would be saved as a typed one.
+    // Unless it is cleared, a value of an earlier capture would be saved as a typed one.
     for (const value of capture?.values ?? [])
       if (texts[value.parameter] === formatReadingValue(value)) texts[value.parameter] = '';
     for (const value of values) texts[value.parameter] = formatReadingValue(value);

@@ -50,7 +50,7 @@ export function describeCoolerStatus(overview: CoolerOverview): string {
   return t(`coolers.summary.${custodian.role === 'courier' ? 'withCourier' : 'sealed'}`, { name });
 }
 
-/** Says what was checked, or names the event that failed. */
+/** Describes what was checked, or names the event that failed. */
 export function describeVerification(verification: Verification, timeZone: string): string {
   const { cause, event, code, source, eventCount } = verification;
   if (cause === null) return t(`custody.verification.source.${source}`, { count: eventCount });

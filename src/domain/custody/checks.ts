@@ -66,6 +66,6 @@ export function checkOfferIsPending(offer: TransferOffer, state: CoolerState): v
     throw new AppError('offer_cancelled', `Offer ${offer.id} is cancelled.`);
   }
   if (state.receipt || state.events.some((event) => event.prevEventId === offer.lastEventId)) {
-    throw new AppError('offer_outdated', `The chain has moved on from ${offer.lastEventId}.`);
+    throw new AppError('offer_outdated', `Event ${offer.lastEventId} is not the chain head.`);
   }
 }

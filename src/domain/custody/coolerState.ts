@@ -110,7 +110,7 @@ export function deriveCoolerState(
   };
 }
 
-/** Stands in for a cooler that this phone knows only from a QR code, until a pull replaces it. */
+/** Builds the row of a new cooler, or of one known only from a QR code. A pull replaces it. */
 export function buildProvisionalCooler(
   values: Pick<Cooler, 'id' | 'name' | 'labId' | 'sealCode' | 'createdAt'> & Partial<Cooler>,
 ): Cooler {

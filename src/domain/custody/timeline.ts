@@ -3,7 +3,7 @@ import type { Bottle } from './contents';
 import { type CoolerState, findSeal, findSealCode } from './coolerState';
 import { sortChain } from './order';
 
-/** A seal follows the collection and packing of its bottles, whatever the clocks said. */
+/** A seal follows the collection and packing of its bottles, regardless of `deviceTime`. */
 function listEventsBefore({ code, events }: Bottle, coolerEvent: CustodyEvent): CustodyEvent[] {
   const isSealed =
     'samples' in coolerEvent.details &&

@@ -5,15 +5,14 @@ import type { Location, PlannedSample } from '../records';
 import { joinDetails } from '../text';
 import type { BottleCounts } from './progress';
 import { isAtLocation } from './proximity';
-import { listDepths, type Material } from './sampleSets';
+import { formatDepths, type Material } from './sampleSets';
 
 /** Names whichever of the QC type, the matrix and the depth is not the default. */
 export function describeMaterial(material: Material, lengthUnit: LengthUnit): string {
-  const depths = listDepths(material);
   return joinDetails(
     material.qcType !== 'none' && t(`terms.qcType.${material.qcType}`),
     material.matrix !== 'water' && t(`terms.matrix.${material.matrix}`),
-    depths.length > 0 && `${depths.join('–')} ${lengthUnit}`,
+    formatDepths(material, lengthUnit),
   );
 }
 

@@ -1,4 +1,5 @@
-import type { Location, Project, Sample, SampleSet } from '../records';
+import type { LengthUnit } from '../geometry';
+import type { Location, Sample, SampleSet } from '../records';
 import { type BottleNumber, QC_PREFIXES } from './sampleCodes';
 
 export type Material = Pick<SampleSet, 'matrix' | 'qcType' | 'depthTop' | 'depthBottom'>;
@@ -7,6 +8,11 @@ export const BLANK_QC_TYPES = ['trip_blank', 'field_blank', 'equipment_blank'] a
 
 export function isBlank({ qcType }: Pick<Material, 'qcType'>): boolean {
   return BLANK_QC_TYPES.some((blankType) => blankType === qcType);
+}
+
+/** The lab must not learn the location or the time of day of such a sample. */
+export function isBlindDuplicate({ qcType }: Pick<Material, 'qcType'>): boolean {
+  return qcType === 'field_duplicate';
 }
 
 /** True for the QC types that are split from a regular sample. */
@@ -32,11 +38,17 @@ export function listDepths({ depthTop, depthBottom }: Material): number[] {
   return [depthTop, depthBottom].filter((depth) => depth !== null);
 }
 
+/** Returns text such as `2–4 ft`. It is empty for a material without a depth. */
+export function formatDepths(material: Material, lengthUnit: LengthUnit | undefined): string {
+  const depths = listDepths(material);
+  return depths.length > 0 ? `${depths.join('–')} ${lengthUnit ?? ''}`.trim() : '';
+}
+
 /** A duplicate's name omits the depth as well as the location: either would identify its parent. */
 export function buildSetName(
   set: Material & Pick<SampleSet, 'date'>,
   location: Pick<Location, 'name'> | null,
-  lengthUnit: Project['lengthUnit'],
+  lengthUnit: LengthUnit,
   firstNumber: BottleNumber,
 ): string {
   const prefix = QC_PREFIXES[set.qcType];

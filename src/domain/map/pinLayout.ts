@@ -16,7 +16,7 @@ type LocatedPin = MapPin & Coordinates;
 export type NamePlacement = 'below' | 'above' | 'hidden';
 
 interface PinLayout {
-  /** The pins that have room to be drawn at full size. */
+  /** The pins that fit at full size. */
   markers: { pin: LocatedPin; namePlacement: NamePlacement }[];
   /** The other pins in and around the view, at most one for each grid cell. */
   dots: LocatedPin[];
@@ -52,8 +52,8 @@ function hasOverlap(box: Box, others: Box[], gap: number): boolean {
   );
 }
 
-/** Puts each name under its pin, or above it, where it overlaps no pin and no other name. */
-function placeNames(pinBoxes: (Box & { pin: LocatedPin })[]): PinLayout['markers'] {
+/** Positions each name under its pin, or above it, where it overlaps no pin and no other name. */
+function layOutNames(pinBoxes: (Box & { pin: LocatedPin })[]): PinLayout['markers'] {
   const occupiedBoxes: Box[] = [...pinBoxes];
   return pinBoxes.map(({ pin, x, y }) => {
     const width = getNameWidth(pin.name);
@@ -99,10 +99,10 @@ export function layOutPins(pins: readonly LocatedPin[], viewport: Viewport): Pin
     if (isEligible && !hasOverlap(pinBox, pinBoxes, gap)) pinBoxes.push(pinBox);
     else dotsByCell.set(cell, pin);
   }
-  return { markers: placeNames(pinBoxes), dots: [...dotsByCell.values()] };
+  return { markers: layOutNames(pinBoxes), dots: [...dotsByCell.values()] };
 }
 
-/** Returns the pins under a finger at `position`. */
+/** Returns the pins within TOUCH_RADIUS of `position`. */
 export function listTouchedPins(
   pins: readonly LocatedPin[],
   viewport: Viewport,

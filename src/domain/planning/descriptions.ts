@@ -1,5 +1,5 @@
 import { t } from '../../i18n';
-import { listDepths } from '../fieldwork/sampleSets';
+import { formatDepths } from '../fieldwork/sampleSets';
 import type { LengthUnit } from '../geometry';
 import type { Analysis, Location, SamplingEvent } from '../records';
 import { joinDetails } from '../text';
@@ -27,9 +27,8 @@ export function describeHoldTime(hours: number): string {
 
 /** Returns text such as `3 × 40 mL VOA vial · HCl · 14 d hold`. */
 export function describeLine(values: LineValues, lengthUnit?: LengthUnit): string {
-  const depths = listDepths(values);
   return joinDetails(
-    depths.length > 0 && `${depths.join('–')} ${lengthUnit}`,
+    formatDepths(values, lengthUnit),
     `${values.count} × ${values.bottleType}`,
     values.preservative,
     values.holdTimeHours !== null && describeHoldTime(values.holdTimeHours),

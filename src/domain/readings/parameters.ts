@@ -1,8 +1,8 @@
 import { t } from '../../i18n';
+import type { LengthUnit } from '../geometry';
 import { formatDecimal, formatFieldValue } from '../numbers';
-import type { Project, Reading } from '../records';
+import type { Reading } from '../records';
 
-export type LengthUnit = Project['lengthUnit'];
 export type Measurement = Pick<Reading, 'parameter' | 'value' | 'unit'>;
 
 interface ParameterDefinition {

@@ -2,8 +2,9 @@ import * as z from 'zod/mini';
 
 import { AppError } from '../AppError';
 import { createOptionalNumberSchema } from '../fieldSchemas';
+import type { LengthUnit } from '../geometry';
 import type { Reading } from '../records';
-import { getParameterUnit, type LengthUnit, type Measurement } from './parameters';
+import { getParameterUnit, type Measurement } from './parameters';
 import { PURGE_PARAMETERS } from './purgeRows';
 
 /** `meterId` is null for a typed value. */

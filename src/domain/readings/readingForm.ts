@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 
 import { createNumberSchema, createOptionalTextSchema, createTextSchema } from '../fieldSchemas';
+import type { LengthUnit } from '../geometry';
 import type { Location } from '../records';
 import {
   getParameterUnit,
-  type LengthUnit,
   type Measurement,
   PARAMETER_KEYS,
   type ParameterKey,

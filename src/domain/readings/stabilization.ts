@@ -1,7 +1,8 @@
 import { t } from '../../i18n';
+import type { LengthUnit } from '../geometry';
 import { formatDecimal } from '../numbers';
 import type { Project, Schemas } from '../records';
-import { getParameterDisplayUnit, type LengthUnit } from './parameters';
+import { getParameterDisplayUnit } from './parameters';
 import { isPurgeParameter, type PurgeParameter, type PurgeRow } from './purgeRows';
 
 export const STABILIZATION_ROW_COUNT = 3;

@@ -1,8 +1,7 @@
 import { t } from '../../i18n';
+import { type LengthUnit, METERS_PER_UNIT } from '../geometry';
 import type { Location, Reading } from '../records';
-import { formatReadingValue, type LengthUnit, type Measurement } from './parameters';
-
-const METERS_PER_UNIT = { ft: 0.3048, m: 1 };
+import { formatReadingValue, type Measurement } from './parameters';
 
 /** Returns null unless the measurement is a depth to water. */
 function convertDepth(

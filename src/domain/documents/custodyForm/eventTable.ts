@@ -30,7 +30,7 @@ export function renderEventTable(record: CustodyRecord): Html {
     isSourceHidden(record, bottle) ? bottle.events : [],
   );
   const hiddenIds = new Set(hiddenEvents.map((event) => event.id));
-  // In time order, a duplicate's events would stand beside those of its source.
+  // In time order, a duplicate's events would be adjacent to those of its source.
   const events = [...hiddenEvents, ...timeline.filter((event) => !hiddenIds.has(event.id))];
   const rows = events.map((event, index) => {
     const sealCode = 'sealCode' in event.details && event.details.sealCode;

@@ -1,5 +1,5 @@
 import { t } from '../../../i18n';
-import { groupBy } from '../../collections';
+import { groupBy, splitIntoChunks } from '../../collections';
 import { describeBottleProblem } from '../../coolers/descriptions';
 import {
   type CustodyRecord,
@@ -8,7 +8,7 @@ import {
   type SampleGroup,
 } from '../../coolers/overview';
 import type { Bottle } from '../../custody/contents';
-import { getSetTime, listDepths } from '../../fieldwork/sampleSets';
+import { formatDepths, getSetTime } from '../../fieldwork/sampleSets';
 import type { Sample } from '../../records';
 import { formatInZone, formatTime } from '../../times';
 import { type Html, html, type HtmlValue } from '../html';
@@ -55,7 +55,6 @@ function listSampleCells(record: CustodyRecord, group: SampleGroup): HtmlValue[]
   const { name, sampleSet, bottles } = group;
   const isHidden = bottles.some((bottle) => isSourceHidden(record, bottle));
   const time = getSetTime(listSamples(bottles));
-  const depths = sampleSet && !isHidden ? listDepths(sampleSet) : [];
   const qcType = sampleSet && !isHidden ? sampleSet.qcType : 'none';
   return [
     html`<p><b class="code">${name}</b> ${qcType !== 'none' && t(`terms.qcType.${qcType}`)}</p>
@@ -66,7 +65,7 @@ function listSampleCells(record: CustodyRecord, group: SampleGroup): HtmlValue[]
     sampleSet &&
       html`<p class="nowrap">${t(`terms.matrix.${sampleSet.matrix}`)}</p>
         <p class="nowrap">${t(`custody.form.${sampleSet.isComposite ? 'composite' : 'grab'}`)}</p>
-        <p>${depths.length > 0 && `${depths.join('–')} ${record.project?.lengthUnit ?? ''}`}</p>`,
+        <p>${!isHidden && formatDepths(sampleSet, record.project?.lengthUnit)}</p>`,
     bottles.length,
   ];
 }
@@ -93,12 +92,11 @@ function renderSampleTable(record: CustodyRecord, columns: AnalysisColumn[], tit
 export function renderSampleTables(record: CustodyRecord): Html[] {
   if (record.bottles.length === 0) return [];
   const columns = listAnalysisColumns(record.bottles);
-  const tableCount = Math.max(Math.ceil(columns.length / MAX_COLUMN_COUNT), 1);
-  return Array.from({ length: tableCount }, (_, index) =>
-    renderSampleTable(
-      record,
-      columns.slice(index * MAX_COLUMN_COUNT, (index + 1) * MAX_COLUMN_COUNT),
-      t(index === 0 ? 'custody.form.samples' : 'custody.form.furtherAnalyses'),
+  const [firstChunk = [], ...otherChunks] = splitIntoChunks(columns, MAX_COLUMN_COUNT);
+  return [
+    renderSampleTable(record, firstChunk, t('custody.form.samples')),
+    ...otherChunks.map((chunk) =>
+      renderSampleTable(record, chunk, t('custody.form.furtherAnalyses')),
     ),
-  );
+  ];
 }

@@ -6,12 +6,12 @@ import { Card } from '../../../components/cards/Card';
 import { Chip, ChipRow } from '../../../components/cards/Chip';
 import { AppText } from '../../../components/text/AppText';
 import type { LocationReadings } from '../../../database/readings';
+import type { LengthUnit } from '../../../domain/geometry';
 import { formatDecimal } from '../../../domain/numbers';
 import {
   formatReadingValue,
   getParameterDisplayUnit,
   getParameterLabel,
-  type LengthUnit,
 } from '../../../domain/readings/parameters';
 import { describeCriterion, type ParameterTrend } from '../../../domain/readings/stabilization';
 import { computeDrawdown } from '../../../domain/readings/waterLevel';

@@ -31,7 +31,7 @@ interface ChainValues extends Pick<CustodyEvent, 'subjectType' | 'subjectId'> {
 }
 
 /** Builds and hashes the event that extends `values.previous`. It writes nothing. */
-export async function createEvent<Type extends EventType>(
+export async function createCustodyEvent<Type extends EventType>(
   { account, crypto, now }: EventScope,
   values: EventValues<Type> & ChainValues,
 ): Promise<EventOf<Type>> {
@@ -74,7 +74,12 @@ export function createCoolerEvent<Type extends EventType>(
   { cooler, latestEvent: previous }: CoolerState,
   values: EventValues<Type>,
 ): Promise<EventOf<Type>> {
-  return createEvent(scope, { ...values, subjectType: 'cooler', subjectId: cooler.id, previous });
+  return createCustodyEvent(scope, {
+    ...values,
+    subjectType: 'cooler',
+    subjectId: cooler.id,
+    previous,
+  });
 }
 
 /** Builds the event that extends the latest event of the bottle `sampleId` on this phone. */
@@ -88,7 +93,12 @@ export async function createSampleEvent<Type extends EventType>(
   if (previous === null) {
     throw new AppError('chain_not_synced', `Sample ${sampleId} has no custody event.`);
   }
-  return createEvent(scope, { ...values, subjectType: 'sample', subjectId: sampleId, previous });
+  return createCustodyEvent(scope, {
+    ...values,
+    subjectType: 'sample',
+    subjectId: sampleId,
+    previous,
+  });
 }
 
 /** Builds a bottle's first event. `sample` must hold the same `position`. */
@@ -101,7 +111,7 @@ export function createCollectedEvent(
 ): Promise<EventOf<'collected'>> {
   const { code, bottleType, preservative, analyses } = sample;
   const { locationId, matrix, qcType, depthTop, depthBottom } = sampleSet;
-  return createEvent(
+  return createCustodyEvent(
     { ...scope, now: sample.recordedAt },
     {
       type: 'collected',
