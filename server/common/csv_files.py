@@ -1,21 +1,23 @@
 """CSV files that a spreadsheet opens without evaluating users' text."""
 
+import codecs
 import csv
-import io
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
+from typing import IO
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 
 
-def escape_formula(text: str) -> str:
-    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
+def escape_formula(cell: object) -> object:
+    """Escapes only a `str`, so a negative number stays a number."""
+    return f"'{cell}" if isinstance(cell, str) and cell.startswith(FORMULA_PREFIXES) else cell
 
 
-def build_csv(rows: Iterable[Iterable[object]]) -> bytes:
-    """Escapes only `str` cells, so a negative number stays a number. None is an empty cell."""
-    output = io.StringIO()
-    csv.writer(output).writerows(
-        [escape_formula(cell) if isinstance(cell, str) else cell for cell in row] for row in rows
-    )
+def write_csv(
+    output: IO[bytes], headers: Sequence[str], rows: Iterable[Mapping[str, object]]
+) -> None:
+    """Streams `rows`. A header that a row omits, or maps to None, gets an empty cell."""
     # Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
-    return output.getvalue().encode("utf-8-sig")
+    writer = csv.DictWriter(codecs.getwriter("utf-8-sig")(output), headers, quoting=csv.QUOTE_ALL)
+    writer.writeheader()
+    writer.writerows({key: escape_formula(cell) for key, cell in row.items()} for row in rows)

@@ -5,8 +5,8 @@ from typing import IO, Any
 from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import Exists, Min, OuterRef
 
+from common.csv_files import write_csv
 from fieldwork.models import Sample, SampleSet
-from reports.delimited import write_quoted_csv
 from reports.scope import ExportScope, iterate_values
 
 # fmt: off
@@ -86,4 +86,4 @@ def write_equis_file(scope: ExportScope, output: IO[bytes]) -> None:
         .order_by("collected_at", "name")
     )
     rows = (build_row(scope, row) for row in iterate_values(sample_sets, *LOOKUPS))
-    write_quoted_csv(output, HEADERS, rows)
+    write_csv(output, HEADERS, rows)

@@ -2,8 +2,8 @@
 
 from typing import IO, Any
 
+from common.csv_files import write_csv
 from fieldwork.models import Reading
-from reports.delimited import write_quoted_csv
 from reports.scope import ExportScope, iterate_values
 from reports.vocabulary import get_parameter_names
 
@@ -68,4 +68,4 @@ def build_row(scope: ExportScope, row: Any) -> dict[str, object]:
 def write_wqx_file(scope: ExportScope, output: IO[bytes]) -> None:
     readings = scope.select_valid_records(Reading).order_by("taken_at", "location", "parameter")
     rows = (build_row(scope, row) for row in iterate_values(readings, *LOOKUPS))
-    write_quoted_csv(output, HEADERS, rows)
+    write_csv(output, HEADERS, rows)
