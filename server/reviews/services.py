@@ -21,7 +21,10 @@ def flag_for_review(
     user_id: UUID | None = None,
     cause_key: str = "",
 ) -> None:
-    """Creates at most one ReviewItem for each `kind`, `subject_id` and `cause_key`."""
+    """Creates at most one ReviewItem for each `kind`, `subject_id` and `cause_key`.
+
+    A repeat replaces `details`, so that they do not depend on the order in which phones sync.
+    """
     review_id = derive_review_id(work.org_id, kind, subject_id, cause_key)
     item = work.find_record(ReviewItem, review_id)
     if item is None:
@@ -36,7 +39,9 @@ def flag_for_review(
         )
     elif item.resolved_at and item.resolved_by_id is None:
         # The cause of a withdrawn item has returned.
-        work.update_record(item, resolved_at=None, details=details)
+        work.update_record(item, resolved_at=None, user_id=user_id, details=details)
+    elif item.details != details:
+        work.update_record(item, user_id=user_id, details=details)
 
 
 def withdraw_review_item(

@@ -47,6 +47,15 @@ def test_voiding_a_sealed_bottle_is_a_conflict(pm_phone, collected_events):
 
 
 @pytest.mark.usefixtures("sealed_cooler")
+def test_a_conflict_lists_bottles_voided_in_separate_pushes(pm_phone, collected_events):
+    for event in collected_events[:2]:
+        pm_phone.push_items(build_void_item(pm_phone.user, event))
+
+    [details] = list_open_reviews("custody_conflict")
+    assert details["codes"] == sorted(event["details"]["code"] for event in collected_events[:2])
+
+
+@pytest.mark.usefixtures("sealed_cooler")
 def test_a_bottle_under_two_seals_conflicts_until_one_is_opened(
     pm_phone, project, collected_events
 ):

@@ -9,7 +9,6 @@ from django.db.models import Model
 from changes.registry import ChangedIds, register_rule
 from changes.unit_of_work import UnitOfWork
 from fieldwork.models import LocationVisit, Photo, Reading, Sample
-from fieldwork.rules.flags import describe_origin, describe_sets, upsert_review_item
 from fieldwork.rules.plan_conflicts import (
     AUTHOR_FIELD_NAMES,
     Cause,
@@ -20,8 +19,10 @@ from fieldwork.rules.plan_conflicts import (
     prefetch_plan,
 )
 from fieldwork.rules.plan_edits import get_last_pull_times, record_plan_edits
+from fieldwork.rules.review_details import describe_origin, describe_sets
 from projects.models import PlannedSample
 from reviews.models import ReviewKind
+from reviews.services import flag_for_review
 
 LOCATION_CAUSES = (Cause.LINE_EDITED, Cause.LINE_DELETED, Cause.LOCATION_DELETED)
 
@@ -70,7 +71,7 @@ def flag_conflict(work: UnitOfWork, conflict: Conflict, groups: list[RecordGroup
     if conflict.cause == Cause.LINE_EDITED:
         line = work.get_record(PlannedSample, conflict.plan_record_id)
         differences = merge_differences(line, groups)
-    upsert_review_item(
+    flag_for_review(
         work,
         ReviewKind.PLAN_CHANGED,
         conflict.event_id,

@@ -8,14 +8,15 @@ from django.db.models import Count
 from changes.registry import ChangedIds, register_rule
 from changes.unit_of_work import UnitOfWork
 from fieldwork.models import Sample, SampleSet
-from fieldwork.rules.flags import describe_origin, describe_sets, upsert_review_item
+from fieldwork.rules.review_details import describe_origin, describe_sets
 from reviews.models import ReviewKind
+from reviews.services import flag_for_review
 
 
 def flag_shared_line(work: UnitOfWork, line_id: UUID, samples: list[Sample]) -> None:
     sample_set = samples[0].sample_set
     collectors = {sample.collected_by for sample in samples}
-    upsert_review_item(
+    flag_for_review(
         work,
         ReviewKind.COLLECTED_TWICE,
         line_id,
@@ -63,7 +64,7 @@ def flag_duplicate_set_names(work: UnitOfWork, changed_ids: ChangedIds) -> None:
         set_ids_by_key[project_id, name].append(set_id)
     for (project_id, name), set_ids in set_ids_by_key.items():
         if len(set_ids) > 1:
-            upsert_review_item(
+            flag_for_review(
                 work,
                 ReviewKind.DUPLICATE_SET_NAME,
                 project_id,

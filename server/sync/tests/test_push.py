@@ -96,3 +96,10 @@ def test_edits_to_different_fields_are_both_kept(pm_phone, owner_phone, project)
 def test_a_clock_offset_over_five_minutes_is_flagged(pm_phone):
     pm_phone.post_items(build_project_item(), device_time=timezone.now() - timedelta(minutes=6))
     assert ReviewItem.objects.get().kind == "clock_offset"
+
+
+def test_a_later_push_does_not_rewrite_the_days_clock_offset(pm_phone):
+    for minute_count in (6, 60):
+        device_time = timezone.now() + timedelta(minutes=minute_count)
+        pm_phone.post_items(build_project_item(), device_time=device_time)
+    assert ReviewItem.objects.get().details["offsetSeconds"] <= 360
