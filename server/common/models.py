@@ -5,7 +5,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 
-from common.limits import MAX_ANALYSIS_COUNT, MAX_MAGNITUDE, MAX_NAME_LENGTH
+from common.limits import MAX_ANALYSIS_COUNT, MAX_HOLD_TIME_HOURS, MAX_MAGNITUDE, MAX_NAME_LENGTH
 
 
 def build_range_validators(minimum: float, maximum: float) -> list[Any]:
@@ -14,6 +14,7 @@ def build_range_validators(minimum: float, maximum: float) -> list[Any]:
 
 LATITUDE_RANGE = build_range_validators(-90, 90)
 LONGITUDE_RANGE = build_range_validators(-180, 180)
+HOLD_TIME_RANGE = build_range_validators(0, MAX_HOLD_TIME_HOURS)
 MAGNITUDE_RANGE = build_range_validators(-MAX_MAGNITUDE, MAX_MAGNITUDE)
 
 
@@ -55,7 +56,7 @@ class BottleFields(models.Model):
     bottle_type = models.CharField(max_length=MAX_NAME_LENGTH)
     preservative = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     analyses = ArrayField(models.CharField(max_length=MAX_NAME_LENGTH), size=MAX_ANALYSIS_COUNT)
-    hold_time_hours = models.FloatField(null=True, validators=build_range_validators(0, 100_000))
+    hold_time_hours = models.FloatField(null=True, validators=HOLD_TIME_RANGE)
     requires_cooling = models.BooleanField(default=True)
 
     class Meta:

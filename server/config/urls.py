@@ -9,7 +9,6 @@ urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("projects.urls")),
     path("", include("projects.importing.urls")),
-    path("", include("fieldwork.urls")),
     path("", include("custody.urls")),
     path("", include("sync.urls")),
     path("", include("monitor.urls")),

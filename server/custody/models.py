@@ -133,7 +133,7 @@ class TransferOffer(ProjectRecord, PositionFields):
 
 
 class LabNotice(models.Model):
-    """An email that a lab is owed. It is pending until `sent_at` is set."""
+    """A queued email to a lab. It is pending until `sent_at` is set."""
 
     seal = models.ForeignKey(Seal, models.PROTECT, related_name="notices")
     reason = models.CharField(max_length=16)

@@ -1,8 +1,13 @@
 from uuid import UUID
 
+from changes.registry import ActionData, Reference
 from changes.unit_of_work import UnitOfWork
 from common.errors import InvalidError
 from projects.models import Location, SamplingEvent
+
+
+def list_location_references(data: ActionData) -> list[Reference]:
+    return [(SamplingEvent, data["event_id"]), (Location, data["location_id"])]
 
 
 def get_event_location(work: UnitOfWork, event: SamplingEvent, location_id: UUID) -> Location:

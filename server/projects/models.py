@@ -5,8 +5,15 @@ from django.db import models
 from django.utils import timezone
 
 from accounts.models import Lab, User
-from common.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
+from common.limits import (
+    MAX_EVENT_LOCATION_COUNT,
+    MAX_NAME_LENGTH,
+    MAX_SHORT_CODE_LENGTH,
+    MAX_TEXT_LENGTH,
+    MAX_TURNAROUND_DAYS,
+)
 from common.models import (
+    HOLD_TIME_RANGE,
     LATITUDE_RANGE,
     LONGITUDE_RANGE,
     MAGNITUDE_RANGE,
@@ -62,7 +69,7 @@ OPEN_EVENT_STATUSES = (EventStatus.PUBLISHED, EventStatus.IN_PROGRESS)
 
 class Project(Record):
     name = models.CharField(max_length=MAX_NAME_LENGTH)
-    short_code = models.CharField(max_length=8)
+    short_code = models.CharField(max_length=MAX_SHORT_CODE_LENGTH)
     # Added to the sequence of each new code block. A restore raises it.
     sequence_offset = models.PositiveIntegerField(default=0)
     client = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
@@ -107,7 +114,9 @@ class Location(ProjectRecord):
     """Lengths are in the project's unit; `casing_diameter` is in inches or millimeters."""
 
     name = models.CharField(max_length=MAX_NAME_LENGTH)
-    short_code = models.CharField(max_length=8, validators=[RegexValidator(r"^[A-Z0-9]+\Z")])
+    short_code = models.CharField(
+        max_length=MAX_SHORT_CODE_LENGTH, validators=[RegexValidator(r"^[A-Z0-9]+\Z")]
+    )
     type = models.CharField(max_length=16, choices=LocationType, default=LocationType.WELL)
     notes = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     lat = models.FloatField(null=True, validators=LATITUDE_RANGE)
@@ -126,11 +135,15 @@ class SamplingEvent(ProjectRecord):
     end_date = models.DateField(null=True)
     status = models.CharField(max_length=16, choices=EventStatus, default=EventStatus.DRAFT)
     assignee_ids = ArrayField(models.UUIDField(), default=list, blank=True, size=100)
-    location_ids = ArrayField(models.UUIDField(), default=list, blank=True, size=1000)
+    location_ids = ArrayField(
+        models.UUIDField(), default=list, blank=True, size=MAX_EVENT_LOCATION_COUNT
+    )
     instructions = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     lab_instructions = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     # Null is the lab's standard turnaround.
-    turnaround_days = models.IntegerField(null=True, validators=build_range_validators(1, 365))
+    turnaround_days = models.IntegerField(
+        null=True, validators=build_range_validators(1, MAX_TURNAROUND_DAYS)
+    )
     updated_at = models.DateTimeField(default=timezone.now)
     is_deleted = models.BooleanField(default=False)
 
@@ -179,7 +192,7 @@ class Analysis(Record):
     bottle_type = models.CharField(max_length=MAX_NAME_LENGTH)
     bottle_count = models.IntegerField(validators=BOTTLE_COUNT_RANGE)
     preservative = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
-    hold_time_hours = models.FloatField(null=True, validators=build_range_validators(0, 100_000))
+    hold_time_hours = models.FloatField(null=True, validators=HOLD_TIME_RANGE)
     requires_cooling = models.BooleanField(default=True)
     is_deleted = models.BooleanField(default=False)
 

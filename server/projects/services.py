@@ -1,17 +1,16 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.shortcuts import get_object_or_404
 
 from accounts.models import User
-from accounts.permissions import get_org_id
 from changes.services import record_changes
-from projects.models import ArchiveSubscription, Project
+from projects.models import ArchiveSubscription
+from projects.selectors import get_organization_project
 
 
 @transaction.atomic
 def set_archive_subscription(user: User, project_id: UUID, *, is_subscribed: bool) -> None:
-    project = get_object_or_404(Project, id=project_id, org_id=get_org_id(user))
+    project = get_organization_project(user, project_id)
     if is_subscribed:
         ArchiveSubscription.objects.get_or_create(user=user, project=project)
     else:

@@ -4,7 +4,8 @@ import re
 import unicodedata
 from collections.abc import Set
 
-MAX_SHORT_CODE_LENGTH = 8
+from common.limits import MAX_SHORT_CODE_LENGTH
+
 FALLBACK_CODE = "LOC"
 
 

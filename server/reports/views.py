@@ -12,7 +12,8 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from accounts.permissions import IsManager
 from common.serializers import ApiSerializer, ErrorSerializer, validate_input
-from projects.models import Project, SamplingEvent
+from projects.models import SamplingEvent
+from projects.selectors import get_organization_project
 from reports.equis import write_equis_file
 from reports.scope import ExportScope
 from reports.workbook.writer import write_workbook
@@ -46,7 +47,7 @@ class ExportView(APIView):
     )
     def get(self, request: Request, project_id: UUID) -> HttpResponse:
         """Returns a data file of the project, or of its event `eventId`."""
-        project = get_object_or_404(Project, id=project_id, org_id=get_request_user(request).org_id)
+        project = get_organization_project(get_request_user(request), project_id)
         query = validate_input(ExportQuerySerializer, request.query_params)
         if event_id := query.get("event_id"):
             get_object_or_404(SamplingEvent, id=event_id, project=project)

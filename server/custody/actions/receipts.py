@@ -35,7 +35,7 @@ def check_offer_recipient(offer: TransferOffer, user: User) -> None:
 
 @register_action("acceptOffer", AcceptOfferSerializer, ALL_ROLES)
 def accept_offer(work: UnitOfWork, author: User, data: ActionData) -> None:
-    """Ignores `cancelled_at`: an acceptance beats a cancellation that it did not know of."""
+    """Ignores `cancelled_at`: an acceptance takes precedence over a concurrent cancellation."""
     event, details = data["event"], data["event"]["details"]
     offer = work.get_record(TransferOffer, UUID(details["offerId"]))
     check_offer_recipient(offer, author)

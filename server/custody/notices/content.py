@@ -1,12 +1,13 @@
 """What a notice says. Every value is safe for the lab: it hides a blind duplicate's source."""
 
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from custody.models import Seal
 from fieldwork.models import Sample
 from projects.models import QcType
+from projects.quality_control import get_blind_time
 
 
 @dataclass(frozen=True)
@@ -47,8 +48,7 @@ def describe_bottle(sample: Sample, zone: ZoneInfo) -> Bottle:
     sample_set = sample.sample_set
     is_blind = sample_set.qc_type == QcType.FIELD_DUPLICATE
     local_time = sample.collected_at.astimezone(zone)
-    # The exact deadline of a blind duplicate would reveal its time of day, and so its source.
-    start_time = datetime.combine(local_time, time.min, zone) if is_blind else local_time
+    start_time = get_blind_time(sample.collected_at, zone) if is_blind else local_time
     is_regular = is_blind or sample_set.qc_type == QcType.NONE
     return Bottle(
         code=sample.code,
@@ -74,7 +74,7 @@ def compute_deadline(sample: Sample, start_time: datetime) -> datetime | None:
     if sample.hold_time_hours is None or sample.void_reason:
         return None
     # Adding to a local time would be off by an hour across a daylight saving change.
-    end_time = start_time.astimezone(ZoneInfo("UTC")) + timedelta(hours=sample.hold_time_hours)
+    end_time = start_time.astimezone(UTC) + timedelta(hours=sample.hold_time_hours)
     return end_time.astimezone(start_time.tzinfo)
 
 

@@ -71,5 +71,5 @@ def deliver_pending_notices() -> None:
         try:
             deliver_notice(notice_id)
         except Exception:
-            # One failed notice must not hold back the others. It stays pending.
+            # One failed notice must not block the others. It stays pending.
             logger.exception("Sending failed for notice_id=%s.", notice_id)

@@ -1,4 +1,4 @@
-"""Decides which notices a lab is owed, in the transaction of the rules."""
+"""Queues the notices that a change requires, in the transaction of the rules."""
 
 import hashlib
 
@@ -71,5 +71,5 @@ def queue_lab_notices(work: UnitOfWork, changed_ids: ChangedIds) -> None:
         return
     queued_count = sum(queue_notice(seal) for seal in select_affected_seals(work, changed_ids))
     if queued_count:
-        # `robust` logs a broker failure instead of raising it. The periodic sweep then sends.
+        # `robust` logs a broker failure instead of raising it. The periodic task then sends.
         transaction.on_commit(publish_delivery_task, robust=True)

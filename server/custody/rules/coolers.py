@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import CharField, Func, Model, Q
+from django.db.models import Model, Q
 
 from changes.registry import ChangedIds
 from changes.unit_of_work import UnitOfWork
@@ -14,6 +14,7 @@ from custody.chain.state import get_author_id
 from custody.chain.verification import check_cooler, get_verification_result, select_finding
 from custody.models import Cooler, CoolerStatus, CustodyEvent, CustodyEventType, Seal, SubjectType
 from custody.rules.reviews import update_review_items
+from custody.selectors import select_sealed_codes
 from fieldwork.models import Sample
 
 
@@ -46,11 +47,7 @@ def list_affected_cooler_ids(org_id: UUID, changed_ids: ChangedIds) -> set[UUID]
         type=CustodyEventType.PACKED,
     )
     sample_codes = ArraySubquery(Sample.objects.filter(id__in=subject_ids).values("code"))
-    sealed_codes = ArraySubquery(
-        Seal.objects.filter(cooler__in=subject_ids).values_list(
-            Func("bottle_codes", function="unnest", output_field=CharField())
-        )
-    )
+    sealed_codes = ArraySubquery(select_sealed_codes(Seal.objects.filter(cooler__in=subject_ids)))
     seals = Seal.objects.filter(
         Q(bottle_codes__overlap=sample_codes) | Q(bottle_codes__overlap=sealed_codes), org_id=org_id
     )

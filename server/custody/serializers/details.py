@@ -9,7 +9,9 @@ from common.limits import (
     MAX_CODE_LENGTH,
     MAX_MAGNITUDE,
     MAX_NAME_LENGTH,
+    MAX_SET_NAME_LENGTH,
     MAX_TEXT_LENGTH,
+    MAX_TURNAROUND_DAYS,
 )
 from common.models import POSITION_FIELD_NAMES
 from common.serializers import ApiSerializer, RecordSerializer, UtcDateTimeField, VerbatimCharField
@@ -50,7 +52,7 @@ class DetailsSerializer(ApiSerializer):
 
 class CollectedDetailsSerializer(DetailsSerializer):
     code = build_code_field()
-    sample_set_name = VerbatimCharField(max_length=200)
+    sample_set_name = VerbatimCharField(max_length=MAX_SET_NAME_LENGTH)
     location_id = serializers.UUIDField(allow_null=True)
     location_name = build_name_field(allow_null=True)
     matrix = serializers.ChoiceField(Matrix.choices)
@@ -78,7 +80,9 @@ class SealedSampleSerializer(ApiSerializer):
 class SealedInstructionsSerializer(ApiSerializer):
     event_id = serializers.UUIDField()
     lab_instructions = VerbatimCharField(max_length=MAX_TEXT_LENGTH, allow_blank=True)
-    turnaround_days = serializers.IntegerField(min_value=1, max_value=365, allow_null=True)
+    turnaround_days = serializers.IntegerField(
+        min_value=1, max_value=MAX_TURNAROUND_DAYS, allow_null=True
+    )
 
 
 class SealedDetailsSerializer(DetailsSerializer):

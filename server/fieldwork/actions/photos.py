@@ -2,15 +2,14 @@ from rest_framework import serializers
 
 from accounts.models import User
 from accounts.permissions import FIELD_ROLES, MANAGER_ROLES
-from changes.registry import ActionData, Reference, register_action
+from changes.registry import ActionData, register_action
 from changes.unit_of_work import UnitOfWork
 from common.errors import ForbiddenError
 from common.models import POSITION_FIELD_NAMES
 from common.serializers import RecordSerializer
 from fieldwork.models import Photo
-from fieldwork.references import get_event_location
+from fieldwork.references import get_event_location, list_location_references
 from projects.assignments import get_assigned_event
-from projects.models import Location, SamplingEvent
 
 
 class AddPhotoSerializer(RecordSerializer):
@@ -41,10 +40,6 @@ class DeletePhotoSerializer(RecordSerializer):
         fields = ("id",)
 
 
-def list_references(data: ActionData) -> list[Reference]:
-    return [(SamplingEvent, data["event_id"]), (Location, data["location_id"])]
-
-
 def get_editable_photo(work: UnitOfWork, author: User, data: ActionData) -> Photo:
     photo = work.get_record(Photo, data["id"])
     if photo.taken_by_id != author.id and author.role not in MANAGER_ROLES:
@@ -53,7 +48,7 @@ def get_editable_photo(work: UnitOfWork, author: User, data: ActionData) -> Phot
 
 
 # Only phones enforce the limit for each location: two offline phones can exceed it together.
-@register_action("addPhoto", AddPhotoSerializer, FIELD_ROLES, list_references)
+@register_action("addPhoto", AddPhotoSerializer, FIELD_ROLES, list_location_references)
 def add_photo(work: UnitOfWork, author: User, data: ActionData) -> None:
     event = get_assigned_event(work, author, data["event_id"])
     if data["location_id"]:

@@ -9,9 +9,8 @@ from common.models import POSITION_FIELD_NAMES
 from common.serializers import ApiSerializer, RecordSerializer
 from fieldwork.models import Reading
 from fieldwork.models.observations import ReadingSource
-from fieldwork.references import get_event_location
+from fieldwork.references import get_event_location, list_location_references
 from projects.assignments import get_assigned_event
-from projects.models import Location, SamplingEvent
 
 # A Go Direct meter has at most 32 channels.
 MAX_VALUE_COUNT = 32
@@ -48,15 +47,11 @@ class VoidReadingsSerializer(ApiSerializer):
     void_reason = serializers.CharField(max_length=MAX_TEXT_LENGTH)
 
 
-def list_plan_references(data: ActionData) -> list[Reference]:
-    return [(SamplingEvent, data["event_id"]), (Location, data["location_id"])]
-
-
 def list_voided_references(data: ActionData) -> list[Reference]:
     return [(Reading, reading_id) for reading_id in data["ids"]]
 
 
-@register_action("addReadings", AddReadingsSerializer, FIELD_ROLES, list_plan_references)
+@register_action("addReadings", AddReadingsSerializer, FIELD_ROLES, list_location_references)
 def add_readings(work: UnitOfWork, author: User, data: ActionData) -> None:
     event = get_assigned_event(work, author, data["event_id"])
     get_event_location(work, event, data["location_id"])

@@ -12,11 +12,11 @@ from changes.unit_of_work import UnitOfWork
 from common.models import POSITION_FIELD_NAMES
 from common.serializers import ApiSerializer, RecordSerializer, UtcDateTimeField
 from fieldwork.models import LocationVisit
-from fieldwork.references import get_event_location
+from fieldwork.references import get_event_location, list_location_references
 from projects.actions.events import lock_event
 from projects.actions.locations import reserve_short_code
 from projects.assignments import get_assigned_event
-from projects.models import OPEN_EVENT_STATUSES, EventStatus, Location, SamplingEvent
+from projects.models import OPEN_EVENT_STATUSES, EventStatus, Location
 
 
 class UpdateVisitSerializer(RecordSerializer):
@@ -77,8 +77,7 @@ def upsert_visit(
 
 def list_visit_references(data: ActionData) -> list[Reference]:
     return [
-        (SamplingEvent, data["event_id"]),
-        (Location, data["location_id"]),
+        *list_location_references(data),
         (LocationVisit, derive_visit_id(data["event_id"], data["location_id"])),
     ]
 

@@ -2,7 +2,7 @@ from django.core.validators import RegexValidator
 from django.db import models
 
 from accounts.models import User
-from common.limits import MAX_CODE_LENGTH, MAX_TEXT_LENGTH
+from common.limits import MAX_CODE_LENGTH, MAX_SET_NAME_LENGTH, MAX_TEXT_LENGTH
 from common.models import BottleFields, PositionFields
 from fieldwork.models.base import FieldRecord
 from projects.models import Location, MaterialFields, PlannedSample
@@ -13,7 +13,7 @@ validate_code = RegexValidator(r"^[A-Z0-9-]+\Z")
 class SampleSet(FieldRecord, MaterialFields):
     """The bottles filled together, which a lab reports as one sample."""
 
-    name = models.CharField(max_length=200)
+    name = models.CharField(max_length=MAX_SET_NAME_LENGTH)
     # The calendar date of collection in the project's time zone.
     date = models.DateField()
     # Null for a blank.

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -11,7 +10,7 @@ from common.serializers import validate_input
 from common.views import describe_endpoint
 from monitor.selectors import get_monitor
 from monitor.serializers import MonitorQuerySerializer, MonitorSerializer
-from projects.models import Project
+from projects.selectors import get_organization_project
 
 
 class MonitorView(APIView):
@@ -21,6 +20,6 @@ class MonitorView(APIView):
         "getMonitor", parameters=[MonitorQuerySerializer], response=MonitorSerializer
     )
     def get(self, request: Request, project_id: UUID) -> Response:
-        project = get_object_or_404(Project, id=project_id, org=get_request_user(request).org_id)
+        project = get_organization_project(get_request_user(request), project_id)
         query = validate_input(MonitorQuerySerializer, request.query_params)
         return Response(MonitorSerializer(get_monitor(project, **query)).data)

@@ -8,9 +8,9 @@ from accounts.permissions import MANAGER_ROLES
 from changes.registry import ActionData, register_action
 from changes.unit_of_work import UnitOfWork
 from common.errors import InvalidError
+from common.limits import MAX_EVENT_LOCATION_COUNT
 from common.serializers import EditSerializer, RecordSerializer
 from projects.actions.planned_samples import (
-    MAX_EVENT_LOCATION_COUNT,
     MAX_PLANNED_SAMPLE_COUNT,
     AddedPlanLineSerializer,
     EditedPlanLineSerializer,

@@ -5,14 +5,14 @@ from rest_framework import serializers
 from changes.registry import ActionData
 from changes.unit_of_work import UnitOfWork
 from common.errors import InvalidError
+from common.limits import MAX_EVENT_LOCATION_COUNT
 from common.models import BOTTLE_FIELD_NAMES
 from common.serializers import ApiSerializer, RecordSerializer
-from projects.models import MATERIAL_FIELD_NAMES, Location, PlannedSample, QcType, SamplingEvent
+from projects.models import MATERIAL_FIELD_NAMES, Location, PlannedSample, SamplingEvent
+from projects.quality_control import check_blank_location
 
-MAX_EVENT_LOCATION_COUNT = 1000
 MAX_PLANNED_SAMPLE_COUNT = 10_000
 LINE_FIELD_NAMES = (*MATERIAL_FIELD_NAMES, *BOTTLE_FIELD_NAMES, "count", "instructions")
-BLANK_QC_TYPES = (QcType.TRIP_BLANK, QcType.FIELD_BLANK, QcType.EQUIPMENT_BLANK)
 
 
 class PlanTargetSerializer(ApiSerializer):
@@ -41,11 +41,6 @@ class EditedPlanLineSerializer(RecordSerializer):
         return name == "ids"
 
 
-def check_blank_location(planned_sample: PlannedSample) -> None:
-    if (planned_sample.qc_type in BLANK_QC_TYPES) != (planned_sample.location_id is None):
-        raise InvalidError("locationId must be null exactly when qcType is a blank.")
-
-
 def add_plan_lines(work: UnitOfWork, event: SamplingEvent, lines: list[ActionData]) -> None:
     """A sample at a deleted location is stored as deleted, as if the deletion had come later."""
     for line in lines:
@@ -63,7 +58,7 @@ def add_plan_lines(work: UnitOfWork, event: SamplingEvent, lines: list[ActionDat
                 **values,
                 **target,
             )
-            check_blank_location(planned_sample)
+            check_blank_location(planned_sample.qc_type, planned_sample.location_id)
 
 
 def edit_plan_lines(work: UnitOfWork, event: SamplingEvent, lines: list[ActionData]) -> None:
@@ -75,4 +70,4 @@ def edit_plan_lines(work: UnitOfWork, event: SamplingEvent, lines: list[ActionDa
             if planned_sample.event_id != event.id:
                 raise InvalidError(f"PlannedSample {planned_sample_id} is not in event {event.id}.")
             work.update_record(planned_sample, **values)
-            check_blank_location(planned_sample)
+            check_blank_location(planned_sample.qc_type, planned_sample.location_id)

@@ -26,6 +26,8 @@ DATE_CELL_PATTERN = re.compile(r"\d{4}-\d\d-\d\d \d\d:\d\d:\d\d")
 GRID_HEADER_PATTERN = re.compile(r"northing|^y[\W_]+(ft|feet|m)\b", re.I)
 SUMMARY_NAME_PATTERN = re.compile(r"((grand |sub)?totals?|sum|average|mean):?", re.I)
 NAD27_PATTERN = re.compile(r"nad\W?(19)?27", re.I)
+NEGATING_WORDS = {"s", "south", "w", "west"}
+NON_NEGATING_WORDS = {"n", "north", "e", "east", "m"}
 
 Values = dict[str, Any]
 
@@ -110,10 +112,4 @@ class RowReader:
 def is_negated_header(header: str) -> bool:
     """True for `Longitude (W)`, but not for `Longitude (E/W)` or `Latitude (d m s)`."""
     words = set(split_words(header))
-    return bool(words & {"s", "south", "w", "west"}) and not words & {
-        "n",
-        "north",
-        "e",
-        "east",
-        "m",
-    }
+    return bool(words & NEGATING_WORDS) and not words & NON_NEGATING_WORDS

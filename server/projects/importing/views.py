@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -19,6 +18,7 @@ from projects.importing.serializers import (
 )
 from projects.importing.services import build_preview, import_locations
 from projects.models import Project
+from projects.selectors import get_organization_project
 
 UPLOAD_SCHEMA = {
     "request": {"application/octet-stream": OpenApiTypes.BINARY},
@@ -27,7 +27,7 @@ UPLOAD_SCHEMA = {
 
 
 def parse_upload(request: Request, project_id: UUID) -> tuple[Project, ParsedFile]:
-    project = get_object_or_404(Project, id=project_id, org_id=get_request_user(request).org_id)
+    project = get_organization_project(get_request_user(request), project_id)
     values = validate_input(ImportOptionsSerializer, request.query_params)
     columns = {name: values.pop(name) for name in FIELD_NAMES if name in values}
     options = ImportOptions(columns=columns, **values)

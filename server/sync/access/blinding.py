@@ -1,6 +1,5 @@
 """Withholds from a lab whatever ties a blind duplicate to its source."""
 
-from datetime import datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -8,24 +7,21 @@ from common.times import format_utc_time
 from custody.models import CustodyEventType
 from fieldwork.models import Sample
 from projects.models import QcType
+from projects.quality_control import get_blind_time
 from sync.pull.tables import Row
 
 NO_POSITION = {"lat": None, "lon": None, "accuracyM": None}
 NO_SOURCE = {"locationId": None, "depthTop": None, "depthBottom": None}
 
 
-def format_day_start(instant: datetime, zone: ZoneInfo) -> str:
-    return format_utc_time(datetime.combine(instant.astimezone(zone), time.min, zone))
-
-
 def map_blind_sample_times(sample_ids: list[UUID]) -> dict[UUID, str]:
-    """Maps each blind duplicate among `sample_ids` to the start of its day in the project's zone.
-
-    A hold time that counts from that instant never ends later than the true one.
-    """
+    """Maps each blind duplicate among `sample_ids` to the time that a lab is told."""
     samples = Sample.objects.filter(id__in=sample_ids, sample_set__qc_type=QcType.FIELD_DUPLICATE)
     rows = samples.values_list("id", "collected_at", "project__time_zone")
-    return {key: format_day_start(collected_at, ZoneInfo(zone)) for key, collected_at, zone in rows}
+    return {
+        key: format_utc_time(get_blind_time(collected_at, ZoneInfo(zone)))
+        for key, collected_at, zone in rows
+    }
 
 
 def redact_collected_event(event: Row, day_start: str) -> None:

@@ -4,10 +4,11 @@ from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-from django.db.models import CharField, Func, Model, Q, QuerySet
+from django.db.models import Model, Q, QuerySet
 
 from accounts.models import Lab, Organization, Role, User
 from custody.models import Cooler, CustodyEvent, Seal, SubjectType, TransferOffer
+from custody.selectors import select_sealed_codes
 from fieldwork.models import LabelPrint, LocationVisit, Photo, Reading, Sample, SampleSet
 from projects.models import Analysis, Location, PlannedSample, Project, QcType, SamplingEvent
 from reviews.models import ReviewItem
@@ -106,10 +107,6 @@ def filter_cooler(cooler_ids: TargetIds | QuerySet[Cooler, Any]) -> Filters:
         CustodyEvent: Q(subject_type=SubjectType.COOLER, subject_id__in=cooler_ids),
         LabelPrint: Q(cooler_id__in=cooler_ids),
     }
-
-
-def select_sealed_codes(seals: QuerySet[Seal]) -> QuerySet[Seal, Any]:
-    return seals.values_list(Func("bottle_codes", function="unnest", output_field=CharField()))
 
 
 def filter_seal_contents(seal_ids: TargetIds) -> Filters:

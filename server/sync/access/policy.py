@@ -8,9 +8,9 @@ from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
 from accounts.models import Role, User
 from accounts.permissions import MANAGER_ROLES, get_org_id
 from custody.models import Cooler, CoolerStatus, CustodyEvent, CustodyEventType, Seal, TransferOffer
+from custody.selectors import select_sealed_codes
 from fieldwork.models import Reading, Sample
 from projects.models import OPEN_EVENT_STATUSES, EventStatus, Project, SamplingEvent
-from sync.access.contents import select_sealed_codes
 from sync.models import GrantKind
 
 # Maps a grant's kind and target id to the version of its contents.
@@ -44,7 +44,7 @@ def select_packed_samples(user: User, coolers: list[Cooler]) -> QuerySet[Sample]
     events = CustodyEvent.objects
     packings = events.filter(type=CustodyEventType.PACKED, details__coolerId__in=cooler_ids)
     own_events = events.filter(subject_id__in=cooler_ids, from_user=user)
-    other_seals = Seal.objects.filter(cooler__in=cooler_ids).exclude(id__in=own_events)
+    other_seals = Seal.objects.filter(cooler__in=coolers).exclude(id__in=own_events)
     return Sample.objects.filter(
         Q(id__in=packings.values("subject_id")) | Q(code__in=select_sealed_codes(other_seals)),
         id__in=[sample_id for cooler in coolers for sample_id in cooler.sample_ids],

@@ -18,9 +18,9 @@ from custody.serializers.events import CollectedEventSerializer
 from fieldwork.actions.visits import derive_visit_id, upsert_visit
 from fieldwork.models import LocationVisit, Sample, SampleSet
 from fieldwork.references import get_event_location
-from projects.actions.planned_samples import BLANK_QC_TYPES
 from projects.assignments import get_assigned_event
 from projects.models import Location, PlannedSample, SamplingEvent
+from projects.quality_control import check_blank_location
 
 MAX_BOTTLES_PER_COLLECTION = 500
 # The project, the location or QC prefix, the sequence, and an optional overflow counter.
@@ -88,8 +88,7 @@ def check_event(record: SampleSet | PlannedSample, event_id: UUID) -> None:
 def insert_set(work: UnitOfWork, event: SamplingEvent, data: ActionData) -> SampleSet:
     details = data["bottles"][0]["event"]["details"]
     location_id = get_location_id(data)
-    if (details["qcType"] in BLANK_QC_TYPES) != (location_id is None):
-        raise InvalidError("locationId must be null exactly when qcType is a blank.")
+    check_blank_location(details["qcType"], location_id)
     if data["parent_set_id"]:
         check_event(work.get_record(SampleSet, data["parent_set_id"]), event.id)
     return work.insert_record(

@@ -40,7 +40,11 @@ def list_ready_items(org_id: UUID) -> list[PushedItem]:
         .objects.filter(pk__in=ids, org_id__isnull=False)
         .values_list("pk", flat=True)
     }
-    return [i for i in items if (i.missing_model_label, i.missing_record_id) in existing_keys]
+    return [
+        item
+        for item in items
+        if (item.missing_model_label, item.missing_record_id) in existing_keys
+    ]
 
 
 def retry_item(candidate: PushedItem, refusal: ApiError | None) -> None:
@@ -56,7 +60,7 @@ def retry_item(candidate: PushedItem, refusal: ApiError | None) -> None:
 
 
 def apply_deferred_items(org_id: UUID) -> None:
-    """An item whose handler raises stays deferred, and does not hold back the others."""
+    """An item whose handler raises stays deferred, and does not block the others."""
     failed_ids: set[int] = set()
     while items := [item for item in list_ready_items(org_id) if item.id not in failed_ids]:
         for item in items:

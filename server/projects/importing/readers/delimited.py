@@ -17,7 +17,7 @@ SEPARATORS = {"tab": "\t", "semicolon": ";", "pipe": "|", "comma": ",", "space":
 
 
 def iterate_rows(text: str, separator: str, problems: list[Problem]) -> Iterator[Row]:
-    """Stops at an unclosed quote, which would swallow later rows, and adds it to `problems`."""
+    """Stops at an unclosed quote, which would enclose later rows, and adds it to `problems`."""
     row_lines: list[str] = []
 
     def iterate_lines() -> Iterator[str]:

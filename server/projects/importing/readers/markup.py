@@ -1,4 +1,4 @@
-"""Reads KML and GPX one feature at a time, so that a bad coordinate costs only its feature."""
+"""Reads KML and GPX one feature at a time, so an invalid coordinate omits only its feature."""
 
 import io
 from collections.abc import Iterator
