@@ -15,8 +15,8 @@ export function formatInZone(time: Instant, timeZone: string, pattern: string): 
 
 export function getZoneAbbreviation(time: Instant, timeZone: string): string {
   const formatter = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' });
-  const parts = formatter.formatToParts(new Date(time));
-  return parts.find((part) => part.type === 'timeZoneName')?.value ?? timeZone;
+  // On iOS, Hermes's `formatToParts` returns `GMT` as the zone name of `GMT+1`.
+  return formatter.format(new Date(time)).split(/\s/).at(-1)!;
 }
 
 /** Returns text such as `09:45 EST`. */
