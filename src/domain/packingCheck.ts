@@ -2,11 +2,9 @@ import { t } from '../i18n';
 import { describeDeadline, findEarliestDeadline, getHoldUrgency } from './holdTimes';
 import { formatDecimal } from './numbers';
 import type { Sample, SampleSet } from './records';
+import { isVolatile } from './volatiles';
 
 export const MAX_COOLER_TEMPERATURE_C = 6;
-
-// Analyses are free text. `\b` keeps SVOCs out.
-const VOLATILE_ANALYSIS_PATTERN = /\b(VOCs?|BTEX|GRO|gasoline|8260[A-Z]?|624|524)\b|^volatile/i;
 
 interface PackingState {
   packedBottles: readonly Sample[];
@@ -29,8 +27,7 @@ function checkTripBlank({ packedBottles, sampleSets }: PackingState): string | n
   // An air canister needs no trip blank.
   const airSetIds = new Set(sampleSets.filter((set) => set.matrix === 'air').map((set) => set.id));
   const hasVolatiles = packedBottles.some(
-    ({ sampleSetId, analyses }) =>
-      !airSetIds.has(sampleSetId) && analyses.some((name) => VOLATILE_ANALYSIS_PATTERN.test(name)),
+    ({ sampleSetId, analyses }) => !airSetIds.has(sampleSetId) && analyses.some(isVolatile),
   );
   const hasTripBlank = sampleSets.some((set) => set.qcType === 'trip_blank');
   return hasVolatiles && !hasTripBlank ? t('coolers.check.noTripBlank') : null;

@@ -1,5 +1,5 @@
 import type { Analysis } from '../records';
-import { buildCatalogLines, isDefaultQcLine, listQcCandidates } from './lineTemplates';
+import { buildCatalogLines, EMPTY_LINE, isDefaultQcLine, listQcCandidates } from './lineTemplates';
 import { addLines } from './planLines';
 
 function buildAnalysis(name: string, overrides: Partial<Analysis>): Analysis {
@@ -42,6 +42,13 @@ test('a trip blank defaults to volatiles only', () => {
     { analyses: ['VOCs 8260D'] },
   ]);
 });
+
+test.each(['TPH-GRO 8015', 'Volatile organics', 'EPA 8260D'])(
+  'a trip blank includes %s in any bottle by default',
+  (name) => {
+    expect(isDefaultQcLine({ ...EMPTY_LINE, qcType: 'trip_blank', analyses: [name] })).toBe(true);
+  },
+);
 
 test('a duplicate repeats only the lines of its parent location', () => {
   expect(listQcCandidates(PLAN, 'field_duplicate', 'b')).toEqual([]);

@@ -2,10 +2,9 @@ import { MAX_BOTTLE_COUNT } from '../../constants/limits';
 import { groupBy } from '../collections';
 import { isBlank } from '../fieldwork/sampleSets';
 import type { Analysis } from '../records';
+import { isVolatile } from '../volatiles';
 import type { EventPlan, LineValues } from './eventPlan';
 import { listLinesAtLocation, pickLineValues } from './planLines';
-
-const VOLATILE_PATTERN = /\b(VOCs?|VOA|BTEX)\b/i;
 
 export const EMPTY_LINE: LineValues = {
   matrix: 'water',
@@ -79,5 +78,5 @@ export function listQcCandidates(
 
 /** A trip blank is analyzed for volatiles only. */
 export function isDefaultQcLine({ qcType, analyses, bottleType }: LineValues): boolean {
-  return qcType !== 'trip_blank' || VOLATILE_PATTERN.test([...analyses, bottleType].join(' '));
+  return qcType !== 'trip_blank' || [...analyses, bottleType].some(isVolatile);
 }
