@@ -1,4 +1,4 @@
-import { cleanText, compareNames, getInitials, matchesSearch } from './text';
+import { cleanText, compareNames, getInitials, isSameName, matchesSearch } from './text';
 
 test('cleanText removes NUL padding', () => {
   expect(cleanText('BLE-C600\0\0')).toBe('BLE-C600');
@@ -22,4 +22,11 @@ test('compareNames orders digits by value', () => {
 
 test('matchesSearch ignores case and word order', () => {
   expect(matchesSearch('depot RIVER', 'Riverside Fuel Depot')).toBe(true);
+});
+
+test.each([
+  ['mw  1', true],
+  ['MW 10', false],
+])('isSameName of "MW 1" and %j is %s', (name, expected) => {
+  expect(isSameName('MW 1', name)).toBe(expected);
 });

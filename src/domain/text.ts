@@ -17,6 +17,12 @@ export function getInitials(name: string): string {
 /** Orders `MW-2` before `MW-10`. */
 export const compareNames = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;
 
+/** Ignores letter case and repeated spaces, as the server's location import does. */
+export function isSameName(left: string, right: string): boolean {
+  const normalizeName = (name: string): string => name.replace(/\s+/g, ' ').toLowerCase();
+  return normalizeName(left) === normalizeName(right);
+}
+
 /** True when every word of `searchText` occurs in one of `values`. */
 export function matchesSearch(searchText: string, ...values: (string | undefined)[]): boolean {
   const text = values.join(' ').toLowerCase();

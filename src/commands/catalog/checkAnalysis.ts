@@ -1,6 +1,7 @@
 import { listCatalog } from '../../database/catalog';
 import { AppError } from '../../domain/AppError';
 import type { Analysis } from '../../domain/records';
+import { isSameName } from '../../domain/text';
 import type { SqlExecutor } from '../../services/sqlite/SqlDatabase';
 
 /** Throws if another catalog entry has the same `name` and `matrix`. */
@@ -11,7 +12,7 @@ export async function checkAnalysis(
   const others = (await listCatalog(executor)).filter(
     (other) => other.id !== id && other.matrix === matrix,
   );
-  if (others.some((other) => other.name.toLowerCase() === name.toLowerCase())) {
+  if (others.some((other) => isSameName(other.name, name))) {
     throw new AppError('analysis_name_in_use', `name ${name} is in use for ${matrix}.`, { name });
   }
 }

@@ -3,6 +3,7 @@ import { getRecord } from '../../database/records';
 import { AppError } from '../../domain/AppError';
 import { deriveShortCode } from '../../domain/planning/shortCodes';
 import type { Location } from '../../domain/records';
+import { isSameName } from '../../domain/text';
 import { runCommand } from '../runCommand';
 import type { Workspace } from '../Workspace';
 import { buildVisit } from './buildVisit';
@@ -16,7 +17,7 @@ export function addFieldLocation(
   return runCommand(workspace, async (scope) => {
     const { projectId } = await getRecord(scope.transaction, 'samplingEvents', eventId);
     const others = await listProjectLocations(scope.transaction, projectId);
-    if (others.some(({ name }) => name.toLowerCase() === values.name.toLowerCase())) {
+    if (others.some(({ name }) => isSameName(name, values.name))) {
       throw new AppError('field_location_exists', `Project ${projectId} has ${values.name}.`, {
         name: values.name,
       });
