@@ -27,15 +27,17 @@ export function createMemoryDatabases() {
       const file = files.get(fileName) ?? new (await initSqlJs()).Database();
       files.set(fileName, file);
       let isOpen = true;
-      async function execute<Result>(sql: string, operation: () => Result) {
+      async function runOperation<Result>(sql: string, operation: () => Result) {
         if (!isOpen) throw new Error(`Database ${fileName} is closed.`);
         statementHook?.(sql);
         return operation();
       }
       return createSqlDatabase({
-        executeScript: (sql) => execute(sql, () => void file.exec(sql)),
-        runStatement: (sql, parameters = []) => execute(sql, () => void file.run(sql, parameters)),
-        queryRows: (sql, parameters = []) => execute(sql, () => queryRows(file, sql, parameters)),
+        executeScript: (sql) => runOperation(sql, () => void file.exec(sql)),
+        runStatement: (sql, parameters = []) =>
+          runOperation(sql, () => void file.run(sql, parameters)),
+        queryRows: (sql, parameters = []) =>
+          runOperation(sql, () => queryRows(file, sql, parameters)),
         async close() {
           isOpen = false;
         },

@@ -30,7 +30,7 @@ export function createFakeLocation(clock: Clock) {
     },
     getWatcherCount: () => watcherCount,
     emitFix,
-    /** Null is a place without reception. */
+    /** Null stops the fixes, as when there is no GPS signal. */
     setFix(newValues: FixValues | null) {
       values = newValues;
       emitFix();

@@ -31,14 +31,14 @@ async function getBottleReport({ database, services }: Phone, sample: Sample) {
   return (await loadBottleReport(database, sample.id, services.crypto.hashText))!;
 }
 
-test('packing refuses foreign, voided and already packed bottles, and skips a repeat', async () => {
+test('packing refuses foreign, voided and already packed bottles', async () => {
   const { tech, samples } = await createCustodyTeam();
   const [inside, elsewhere, voided] = samples as [Sample, Sample, Sample];
   const { id } = await createPackedCooler(tech, [inside]);
   await createPackedCooler(tech, [elsewhere], 'Cooler 2');
   await voidSamples(tech, [voided.id], 'Cracked', buildPositionStamp(tech));
 
-  const codes = ['0123456789', 'P99-MW1-0001', voided.code, elsewhere.code, inside.code];
+  const codes = ['0123456789', 'P99-MW1-0001', voided.code, elsewhere.code];
   const results = codes.map((code) =>
     packBottles(tech, buildPacking(tech, id, code)).catch(getErrorCode),
   );
@@ -48,8 +48,14 @@ test('packing refuses foreign, voided and already packed bottles, and skips a re
     'bottle_other_project',
     'bottle_voided',
     'bottle_in_other_cooler',
-    [],
   ]);
+});
+
+test('packing skips a bottle that is already inside', async () => {
+  const { tech, samples } = await createCustodyTeam();
+  const { id } = await createPackedCooler(tech, samples);
+
+  expect(await packBottles(tech, buildPacking(tech, id, samples[0]!.code))).toEqual([]);
 });
 
 test('case 30: sealing twice writes one seal', async () => {

@@ -172,7 +172,7 @@ test('a technician who was taken off the event still hands over the cooler', asy
   expect([cooler.status, verification.result, exceptions]).toEqual(['received', 'valid', []]);
 });
 
-test('an acceptance beats a cancellation that it did not know of', async () => {
+test('an acceptance takes precedence over a concurrent cancellation', async () => {
   const { tech, courier, samples } = await createCustodyTeam();
   const seal = await createSealedCooler(tech, samples);
   const ticket = await createOffer(tech, courier, seal);

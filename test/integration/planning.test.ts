@@ -14,9 +14,9 @@ import { addLines, readEventPlan, setPlanLocations } from '../../src/domain/plan
 import { collectLocation } from '../support/collection';
 import { createOrganization } from '../support/organization';
 import { syncPhones } from '../support/phone';
-import { createPlan, VOC_LINE } from '../support/plan';
+import { createPlan, type PlanOptions, VOC_LINE } from '../support/plan';
 
-async function createOwnerPlan(options?: Parameters<typeof createPlan>[2]) {
+async function createOwnerPlan(options?: PlanOptions) {
   const { owner, addMember } = await createOrganization();
   return { owner, addMember, ...(await createPlan(owner, [], options)) };
 }

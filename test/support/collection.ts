@@ -9,10 +9,10 @@ import type { Location } from '../../src/domain/records';
 import { DEFAULT_FIX } from '../fakes/location';
 import { createOrganization } from './organization';
 import { buildPositionStamp, type Phone } from './phone';
-import { createPlan } from './plan';
+import { createPlan, type PlanOptions } from './plan';
 
 /** Creates an organization whose technician holds a published event for today. */
-export async function startFieldDay(options: Parameters<typeof createPlan>[2] = {}) {
+export async function startFieldDay(options: PlanOptions = {}) {
   const { owner, addMember } = await createOrganization();
   const tech = await addMember('tech');
   return { owner, tech, ...(await createPlan(owner, [tech], options)) };

@@ -20,7 +20,7 @@ import type { Sample } from '../../src/domain/records';
 import { collectLocation } from './collection';
 import { createOrganization } from './organization';
 import { buildPositionStamp, type Phone, syncPhones } from './phone';
-import { createPlan } from './plan';
+import { createPlan, type PlanOptions } from './plan';
 
 export const GOOD_CONDITION: ReceiptCondition = {
   isSealIntact: true,
@@ -34,7 +34,7 @@ export function buildConfirmation(phone: Phone) {
   return { pin: TEST_PIN, position: buildPositionStamp(phone) };
 }
 
-/** Creates an open cooler that holds `samples`. None of these helpers syncs. */
+/** Creates an open cooler that holds `samples`. It does not sync. */
 export async function createPackedCooler(phone: Phone, samples: Sample[], name = 'Cooler 1') {
   const { projectId } = await getRecord(phone.database, 'samplingEvents', samples[0]!.eventId);
   const cooler = await createCooler(phone, { projectId, name });
@@ -98,7 +98,7 @@ export async function listOpenReviewKinds({ database }: Phone) {
 }
 
 /** Signs in one user of each custody role. The technician has collected MW-1 and not synced it. */
-export async function createCustodyTeam(planOptions: Parameters<typeof createPlan>[2] = {}) {
+export async function createCustodyTeam(planOptions: PlanOptions = {}) {
   const organization = await createOrganization();
   const [tech, courier, receiver] = await Promise.all([
     organization.addMember('tech'),

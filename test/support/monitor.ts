@@ -1,13 +1,11 @@
 import { updateVisit } from '../../src/commands/fieldwork/updateVisit';
 import { collectLocation } from './collection';
 import { createSealedCooler } from './custody';
+import type { Driver } from './Driver';
 import { buildPositionStamp, syncPhones } from './phone';
 import { takePhoto } from './photos';
+import type { PlanOptions } from './plan';
 import { addTypedReadings, createWellVisit, logPurgeRows, UNSTABLE_PURGE_ROWS } from './readings';
-
-interface Driver {
-  pressControl(name: string | RegExp): Promise<void>;
-}
 
 export async function openMonitor(app: Driver) {
   await app.pressControl(/^Riverside/);
@@ -15,7 +13,7 @@ export async function openMonitor(app: Driver) {
 }
 
 /** Syncs one record of each feed kind. MW-1 is done, MW-2 is dry and MW-3 is in progress. */
-export async function createFieldDay(options?: Parameters<typeof createWellVisit>[0]) {
+export async function createFieldDay(options?: PlanOptions) {
   const { owner, tech, plan } = await createWellVisit({ wellCount: 6, ...options });
   const eventId = plan.event.id;
   const getVisitKey = (index: number) => ({ eventId, locationId: plan.locations[index]!.id });

@@ -50,11 +50,9 @@ export function buildPositionStamp(phone: Phone, fix = DEFAULT_FIX) {
 }
 
 export async function closePhones() {
-  for (const {
-    close,
-    services: { databases },
-  } of openPhones.splice(0)) {
-    await close();
+  for (const phone of openPhones.splice(0)) {
+    const { databases } = phone.services;
+    await phone.close();
     for (const fileName of databases.files.keys()) await databases.deleteDatabase(fileName);
   }
 }

@@ -2,6 +2,7 @@ import { createEvent } from '../../src/commands/events/createEvent';
 import { createLocation } from '../../src/commands/locations/createLocation';
 import { createProject } from '../../src/commands/projects/createProject';
 import { getRecord, listRecords } from '../../src/database/records';
+import { isBlank } from '../../src/domain/fieldwork/sampleSets';
 import type { EventValues, LineValues } from '../../src/domain/planning/eventPlan';
 import type { ActionData, Location, Project } from '../../src/domain/records';
 import { getCalendarDate } from '../../src/domain/times';
@@ -59,7 +60,7 @@ interface EventOptions {
   shouldPublish?: boolean;
 }
 
-interface PlanOptions extends EventOptions {
+export interface PlanOptions extends EventOptions {
   wellCount?: number;
   project?: Partial<ActionData<'createProject'>>;
 }
@@ -130,7 +131,7 @@ export async function planEvent(
     lines: lines.map(({ wellIndexes, ...values }, sortIndex) => ({
       values,
       sortIndex,
-      locationIds: values.qcType.endsWith('_blank')
+      locationIds: isBlank(values)
         ? [null]
         : (wellIndexes?.map((index) => locationIds[index]!) ?? locationIds),
       storedSamples: [],

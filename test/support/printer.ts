@@ -1,5 +1,6 @@
 import { createPrinter } from '../../src/commands/printing/createPrinter';
 import type { PrinterValues } from '../../src/domain/labels/printers';
+import type { Driver } from './Driver';
 import type { Phone } from './phone';
 
 export const PRINTER_VALUES: PrinterValues = {
@@ -10,17 +11,12 @@ export const PRINTER_VALUES: PrinterValues = {
   dpi: 203,
 };
 
-interface FormDriver {
-  pressControl(name: string): Promise<void>;
-  fillField(label: string, text: string): Promise<void>;
-}
-
 export function saveTestPrinter(phone: Phone, values: Partial<PrinterValues> = {}) {
   return createPrinter(phone, { ...PRINTER_VALUES, ...values });
 }
 
 /** Adds a printer from the Printers screen, or from a print step that has none. */
-export async function addPrinterOnScreen(app: FormDriver, { name, host } = PRINTER_VALUES) {
+export async function addPrinterOnScreen(app: Driver, { name, host } = PRINTER_VALUES) {
   await app.pressControl('Add printer');
   await app.fillField('Name', name);
   await app.fillField('IP address or host name', host);

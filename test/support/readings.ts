@@ -4,9 +4,9 @@ import { addReadings } from '../../src/commands/readings/addReadings';
 import type { VisitKey } from '../../src/database/readings';
 import { getParameterUnit, type ParameterKey } from '../../src/domain/readings/parameters';
 import { PURGE_PARAMETERS, PURGE_ROW_INTERVAL_MS } from '../../src/domain/readings/purgeRows';
-import { createOrganization } from './organization';
+import { startFieldDay } from './collection';
 import { buildPositionStamp, type Phone } from './phone';
-import { createPlan } from './plan';
+import type { PlanOptions } from './plan';
 
 /** In the order of PURGE_PARAMETERS. Oxygen and turbidity have not stabilized. */
 export const UNSTABLE_PURGE_ROWS = [
@@ -19,10 +19,8 @@ export const UNSTABLE_PURGE_ROWS = [
   [12.6, 200, 7, 612, 11.4, 0.92, -84, 8.6],
 ];
 
-export async function createWellVisit(options?: Parameters<typeof createPlan>[2]) {
-  const { owner, addMember } = await createOrganization();
-  const tech = await addMember('tech');
-  const plan = await createPlan(owner, [tech], options);
+export async function createWellVisit(options?: PlanOptions) {
+  const { owner, tech, ...plan } = await startFieldDay(options);
   return { owner, tech, plan, visitKey: { eventId: plan.event.id, locationId: plan.location.id } };
 }
 

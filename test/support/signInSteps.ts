@@ -1,11 +1,6 @@
 import { readLatestCode } from '../../dev/logins/inboxClient';
+import type { Driver } from './Driver';
 import { getSharedServer } from './testServer';
-
-interface Driver {
-  fillField(label: string, text: string): Promise<void>;
-  pressControl(name: string): Promise<void>;
-  enterPin(pin?: string): Promise<void>;
-}
 
 const CODE_LABEL = '6-digit code';
 

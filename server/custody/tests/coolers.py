@@ -1,4 +1,4 @@
-"""Builds the outbox items of a cooler's journey."""
+"""Builds the outbox items of a cooler, from creation to receipt."""
 
 import uuid
 

@@ -79,7 +79,7 @@ def test_broker_outage_delays_the_notice_without_failing_the_push(
     assert len(mailoutbox) == 1
 
 
-def test_sweep_sends_a_notice_once(sealed_cooler, mailoutbox):
+def test_periodic_task_sends_a_notice_once(sealed_cooler, mailoutbox):
     send_pending_notices()
     send_pending_notices()
     assert len(mailoutbox) == 1

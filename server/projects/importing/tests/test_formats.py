@@ -81,7 +81,7 @@ def test_a_polygon_becomes_a_closed_outline():
 
 
 @pytest.mark.parametrize("name", MAP_FILES)
-def test_a_bad_coordinate_costs_only_its_feature(name):
+def test_an_invalid_coordinate_omits_only_its_feature(name):
     result = parse_file(MAP_FILES[name].replace("-85.5", "west"))
     assert result.locations == EXPECTED_LOCATIONS[:1]
     assert [(problem.line, problem.name) for problem in result.problems] == [(2, "Peña 2")]
