@@ -18,7 +18,6 @@ export const common = {
   discardTitle: 'Discard your changes?',
   dismiss: 'Dismiss',
   done: 'Done',
-  edit: 'Edit',
   keepEditing: 'Keep editing',
   loading: 'Loading',
   missingMessage: 'It was removed, or it is no longer shared with you.',
@@ -118,9 +117,13 @@ export const terms = {
 };
 
 export const errors = {
+  already_member: 'You already belong to an organization.',
   conflict: 'The server already holds another record with this code. Tell your project manager.',
+  database_unavailable: 'The server is not available. Try again in a few minutes.',
+  epoch_changed: 'The server was restored from a backup. Sync again to send it your work.',
   forbidden: 'Your role does not allow this. Ask the owner of your organization.',
   invalid: 'The server did not accept one of the values.',
+  method_not_allowed: 'The server does not allow this change.',
   not_found: 'This no longer exists, or it is no longer shared with you.',
   storage_failed:
     'Nothing was saved, because the phone could not write to its storage. Free some space and try again.',
