@@ -30,6 +30,7 @@ const nativeRuntime = {
 const withoutServer = { roots: ['<rootDir>/src', '<rootDir>/dev'] };
 const withServer = {
   roots: ['<rootDir>/test'],
+  testPathIgnorePatterns: ['<rootDir>/test/production/'],
   globalSetup: '<rootDir>/test/setup/startSharedServer.ts',
   globalTeardown: '<rootDir>/test/setup/stopSharedServer.ts',
 };

@@ -9,6 +9,8 @@ interface ApiServerOptions {
   port?: number;
   host?: string;
   uvicornArguments?: string[];
+  /** The file descriptor that receives the log. */
+  output?: number;
 }
 
 export interface ApiServer {
@@ -22,12 +24,14 @@ export async function startApiServer({
   port,
   host = LOOPBACK_HOST,
   uvicornArguments = [],
+  output,
 }: ApiServerOptions): Promise<ApiServer> {
   const serverPort = port ?? (await findFreePort());
   const options = `--host ${host} --port ${serverPort} --log-level warning --lifespan off --timeout-keep-alive 120 --timeout-graceful-shutdown 2`;
   const child = spawnPython(
     ['-m', 'uvicorn', 'config.asgi:application', ...options.split(' '), ...uvicornArguments],
     environment,
+    output,
   );
   const url = `http://${LOOPBACK_HOST}:${serverPort}`;
   while (child.exitCode === null && child.signalCode === null) {
