@@ -8,7 +8,7 @@ from accounts.tests.factories import LabFactory, UserFactory
 from custody.models import Cooler, CustodyEvent
 from custody.tests.coolers import CoolerBuilder, get_item_event, push_refused_item
 from custody.tests.events import build_event
-from projects.tests.factories import ProjectFactory
+from projects.tests.factories import SamplingEventFactory
 from sync.tests.collection import build_collection_item, list_collected_events
 from sync.tests.phone import Phone
 
@@ -102,7 +102,8 @@ def test_a_sealed_cooler_takes_no_bottle(tech_phone, sealed_cooler, collected_ev
 
 
 def test_a_cooler_takes_no_bottle_of_another_project(org, tech_phone, collected_events):
-    cooler = CoolerBuilder(ProjectFactory(org=org))
+    other_event = SamplingEventFactory(project__org=org, assignee_ids=[tech_phone.user.id])
+    cooler = CoolerBuilder(other_event.project)
     items = cooler.build_sealed_cooler(tech_phone.user, collected_events)
 
     assert tech_phone.push_items(*items) == [201, 400, 201]

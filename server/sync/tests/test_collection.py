@@ -87,7 +87,7 @@ def test_nobody_collects_under_the_name_of_another_user(tech_phone, pm_phone, pl
 
 
 def test_records_of_another_event_or_project_are_refused(tech_phone, planned_sample, project):
-    other_event = SamplingEventFactory(project=project)
+    other_event = SamplingEventFactory(project=project, assignee_ids=[tech_phone.user.id])
     other_set_id = SampleSetFactory(event=other_event).id
     overrides = [
         {"eventId": other_event.id},
