@@ -16,9 +16,12 @@ def check_image(content: bytes) -> None:
             if max(image.size) > MAX_PHOTO_SIDE_PX:
                 message = f"The image size {image.size} has a side over {MAX_PHOTO_SIDE_PX} px."
                 raise ApiError(400, "photo_invalid", message)
-            # A truncated file passes `verify`; only decoding it fails.
-            image.load()
-    except (OSError, Image.DecompressionBombError) as error:
+            # A truncated file or damaged EXIF data passes `verify`; only decoding it fails.
+            ImageOps.exif_transpose(image, in_place=True)
+    except ApiError:
+        raise
+    # For damaged EXIF data, Pillow raises many unrelated exception types.
+    except Exception as error:
         raise ApiError(400, "photo_invalid", "The body is not a complete JPEG image.") from error
 
 
