@@ -1,17 +1,10 @@
-import { MAX_COOLER_TEMPERATURE_C } from '../packingCheck';
+import { isTooWarm } from '../packingCheck';
+import { type CoolerOverview, listSamples } from './overview';
 
-interface ReceiptFindings {
-  isSealIntact: boolean;
-  temperatureC: number | null;
-  rejectedSamples: readonly unknown[];
-}
-
-export function hasReceiptProblem({
-  isSealIntact,
-  temperatureC,
-  rejectedSamples,
-}: ReceiptFindings): boolean {
+export function hasReceiptProblem({ receipt, bottles }: CoolerOverview): boolean {
+  if (receipt === null) return false;
+  const { isSealIntact, temperatureC, rejectedSamples } = receipt.details;
   return (
-    !isSealIntact || (temperatureC ?? 0) > MAX_COOLER_TEMPERATURE_C || rejectedSamples.length > 0
+    !isSealIntact || rejectedSamples.length > 0 || isTooWarm(temperatureC, listSamples(bottles))
   );
 }

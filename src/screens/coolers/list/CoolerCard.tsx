@@ -44,7 +44,7 @@ function CoolerChips({ overview }: CoolerCardProps): ReactNode {
     hasCustodyGap && (
       <Chip key="gap" tone="danger" icon={TriangleAlert} label={t('coolers.custodyGap')} />
     ),
-    receipt && hasReceiptProblem(receipt.details) && (
+    hasReceiptProblem(overview) && (
       <Chip key="exceptions" tone="warning" icon={TriangleAlert} label={t('custody.exceptions')} />
     ),
     deadline && !receipt && <HoldTimeChip key="deadline" deadline={deadline} showsAnalysis />,

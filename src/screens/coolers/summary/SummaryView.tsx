@@ -82,7 +82,7 @@ export function SummaryView({ query, details, scannedSeal }: SummaryViewProps): 
       )}
       {receipt && (
         <Notice
-          tone={hasReceiptProblem(receipt.details) ? 'warning' : 'success'}
+          tone={hasReceiptProblem(details) ? 'warning' : 'success'}
           title={t('custody.form.receipt')}
           message={joinDetails(describeEvent(receipt, timeZone), receipt.note)}
         />
