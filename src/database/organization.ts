@@ -2,6 +2,7 @@ import type { Lab } from '../domain/records';
 import { compareNames } from '../domain/text';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 import { findRecord, listRecords } from './records';
+import { defineSetting } from './settings';
 
 interface OrganizationSummary {
   name: string;
@@ -28,3 +29,6 @@ export async function findOrganizationSummary(
   );
   return row ? { name: row.name, isEmpty: row.isEmpty === 1 } : null;
 }
+
+/** Invitations are not pulled, so the setup checklist reads this instead. */
+export const hasSentInvitationSetting = defineSetting<boolean>('hasSentInvitation');

@@ -6,7 +6,7 @@ import { compareNames } from '../domain/text';
 import type { SqlExecutor } from '../services/sqlite/SqlDatabase';
 import { listProjectEvents } from './events';
 import { listProjectLocations } from './locations';
-import { findOrganizationSummary, listLabs } from './organization';
+import { findOrganizationSummary, hasSentInvitationSetting, listLabs } from './organization';
 import { countPlannedBottles } from './progress';
 import { findRecord, listRecords } from './records';
 
@@ -93,6 +93,7 @@ export async function listProjectSummaries(executor: SqlExecutor): Promise<Proje
 export async function findPortfolio(executor: SqlExecutor): Promise<Portfolio | null> {
   const organization = await findOrganizationSummary(executor);
   const stepRows = await executor.queryRows<{ step: SetupStep }>(SETUP_SQL);
+  if (await hasSentInvitationSetting.readValue(executor)) stepRows.push({ step: 'team' });
   return (
     organization && {
       organizationName: organization.name,

@@ -1,3 +1,4 @@
+import { hasSentInvitationSetting } from '../../database/organization';
 import type { Schemas } from '../../domain/records';
 import { type ApiClient, unwrapReply } from '../../services/api/apiClient';
 import type { Workspace } from '../Workspace';
@@ -22,6 +23,8 @@ export async function inviteUser(
 ): Promise<void> {
   const options = { params: buildParams(workspace, {}), body: { email, role, labId } };
   await unwrapReply(workspace.api.POST('/orgs/{org_id}/invites', options));
+  await hasSentInvitationSetting.writeValue(workspace.database, true);
+  await workspace.sync.reportWrite();
 }
 
 export async function withdrawInvitation(

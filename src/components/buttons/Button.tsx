@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { AppText } from '../text/AppText';
@@ -49,11 +49,16 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />
       ) : (
-        Icon && <Icon size={20} color={colors[color]} />
+        Icon && (
+          <View>
+            <Icon size={20} color={colors[color]} />
+          </View>
+        )
       )}
       <AppText
         variant={variant === 'link' ? 'label' : 'strong'}
         color={color}
+        maxFontSizeMultiplier={1.4}
         className="shrink text-center"
       >
         {label}

@@ -30,6 +30,8 @@ export function SlideToConfirm({
   const isEnabled = !isDisabled && !isBusy;
   const gesture = Gesture.Pan()
     .enabled(isEnabled)
+    // The thumb rests where the iOS back swipe starts, so this gesture must activate first.
+    .minDistance(0)
     .runOnJS(true)
     .onUpdate((event) => offset.set(Math.min(Math.max(event.translationX, 0), maxOffset)))
     .onEnd((event, isCompleted) => {

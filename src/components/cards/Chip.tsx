@@ -18,7 +18,11 @@ export function Chip({ label, tone = 'neutral', icon: Icon }: ChipProps): ReactN
       className="max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1"
       style={{ backgroundColor: colors[background] }}
     >
-      {Icon && <Icon size={14} color={colors[foreground]} />}
+      {Icon && (
+        <View>
+          <Icon size={14} color={colors[foreground]} />
+        </View>
+      )}
       <AppText variant="captionStrong" color={foreground} className="shrink">
         {label}
       </AppText>

@@ -14,6 +14,7 @@ interface RowProps {
   leading?: ReactNode;
   /** Defaults to a chevron when the row is pressable. */
   trailing?: ReactNode;
+  hidesChevron?: boolean;
   /** Further lines, under `detail`. */
   children?: ReactNode;
   onPress?(): void;
@@ -28,6 +29,7 @@ function RowContent({
   detail,
   leading,
   trailing,
+  hidesChevron,
   children,
   onPress,
 }: RowProps): ReactNode {
@@ -46,7 +48,7 @@ function RowContent({
       {trailing ? (
         <View className="max-w-[50%]">{trailing}</View>
       ) : (
-        onPress && <ChevronRight size={20} color={colors.ink} />
+        onPress && !hidesChevron && <ChevronRight size={20} color={colors.ink} />
       )}
     </>
   );

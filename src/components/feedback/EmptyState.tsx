@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../text/AppText';
 import { Illustration } from './Illustration';
+
+const SMALL_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -14,9 +16,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+  const isSmallWindow = useWindowDimensions().height < SMALL_WINDOW_HEIGHT;
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-8">
-      <Illustration icon={icon} />
+    <View className="grow items-center justify-center gap-2 p-4">
+      <Illustration icon={icon} scale={isSmallWindow ? 0.7 : 1} />
       <AppText variant="title" role="heading" className="mt-3 text-center">
         {title}
       </AppText>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { AsyncAction } from '../../store/useAsyncAction';
 import { IconButton } from '../buttons/IconButton';
 import { describeError } from './describeError';
+import { ErrorText } from './ErrorText';
 import { Notice } from './Notice';
 
 export type FailureSource = Pick<AsyncAction<[]>, 'error' | 'clearError'>;
@@ -16,10 +17,12 @@ export function ErrorNotice({ source }: { source: FailureSource }): ReactNode {
   return (
     <Notice
       tone="danger"
-      message={describeError(source.error)}
+
       trailing={
         <IconButton icon={X} label={t('common.dismiss')} isPlain onPress={source.clearError} />
       }
-    />
+    >
+      <ErrorText text={describeError(source.error)} color="ink" />
+    </Notice>
   );
 }

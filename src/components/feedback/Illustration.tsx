@@ -8,13 +8,14 @@ import { colors } from '../../constants/theme';
 interface IllustrationProps {
   /** The subject, drawn on the label. */
   icon: LucideIcon;
+  scale?: number;
 }
 
 /** A sample vial beside its label. */
-export function Illustration({ icon: Icon }: IllustrationProps): ReactNode {
+export function Illustration({ icon: Icon, scale = 1 }: IllustrationProps): ReactNode {
   return (
-    <View aria-hidden className="h-[160px] w-[200px] self-center">
-      <Svg width={200} height={160} viewBox="0 0 200 160">
+    <View aria-hidden className="self-center">
+      <Svg width={200 * scale} height={160 * scale} viewBox="0 0 200 160">
         <Circle cx={100} cy={80} r={76} fill={colors['brand-tint']} />
         <Circle cx={166} cy={30} r={13} fill={colors.active} />
         <Path
@@ -35,8 +36,8 @@ export function Illustration({ icon: Icon }: IllustrationProps): ReactNode {
           </G>
         </G>
       </Svg>
-      <View className="absolute left-[95px] top-[45px]">
-        <Icon size={42} strokeWidth={1.75} color={colors.brand} />
+      <View className="absolute" style={{ left: 95 * scale, top: 45 * scale }}>
+        <Icon size={42 * scale} strokeWidth={1.75} color={colors.brand} />
       </View>
     </View>
   );

@@ -35,6 +35,9 @@ export function SyncBanner({ showsProgress }: SyncBannerProps): ReactNode {
   const Icon = ICONS[condition];
   const stateText = t(`sync.state.${condition}`);
   const countText = t('sync.itemCount', { count });
+  // The other states have longer names, which would wrap on a small phone.
+  const hasShortName = condition === 'offline' || condition === 'syncing';
+  const detail = hasShortName ? countText : count > 0 && t('sync.shortItemCount', { count });
   return (
     <Pressable
       role="button"
@@ -48,7 +51,7 @@ export function SyncBanner({ showsProgress }: SyncBannerProps): ReactNode {
         <AppText variant="label" color="white">
           {stateText}
         </AppText>
-        {` · ${countText}`}
+        {detail && ` · ${detail}`}
       </AppText>
       <ChevronRight size={18} color={colors.white} />
     </Pressable>

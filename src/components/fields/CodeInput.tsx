@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { AppText } from '../text/AppText';
+import { ErrorText } from '../feedback/ErrorText';
 import { DigitBoxes } from './DigitBoxes';
 
 export const EMAIL_CODE_LENGTH = 6;
@@ -31,11 +31,7 @@ export function CodeInput({ label, value, error, onChange }: CodeInputProps): Re
           className="absolute inset-0 text-transparent opacity-[0.02] outline-none"
         />
       </View>
-      {error ? (
-        <AppText variant="detail" color="danger" role="alert" className="text-center">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <ErrorText text={error} className="text-center" /> : null}
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ErrorText } from '../feedback/ErrorText';
 import { AppText } from '../text/AppText';
 
 export interface FieldProps {
@@ -22,16 +23,15 @@ export function FieldFrame({
   hint,
   error,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
+  ref,
+}: FieldProps & { children: ReactNode; ref?: Ref<View> }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-1.5">
+    <View ref={ref} className="gap-1.5">
       <AppText variant="label">{isOptional ? t('common.optional', { label }) : label}</AppText>
       {children}
       {error ? (
-        <AppText variant="detail" color="danger" role="alert">
-          {error}
-        </AppText>
+        <ErrorText text={error} />
       ) : hint ? (
         <AppText variant="caption" color="muted">
           {hint}

@@ -29,7 +29,12 @@ export function PillToggle<Value extends string>({
             onPress={() => onChange(option.value)}
             className={`min-h-control flex-1 justify-center rounded-full px-3 py-2 active:opacity-70 ${isSelected ? 'bg-action' : 'bg-quiet'}`}
           >
-            <AppText variant="strong" color={isSelected ? 'white' : 'ink'} className="text-center">
+            <AppText
+              variant="strong"
+              color={isSelected ? 'white' : 'ink'}
+              maxFontSizeMultiplier={1.4}
+              className="text-center"
+            >
               {option.label}
             </AppText>
           </Pressable>

@@ -5,7 +5,9 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { useAsyncAction } from '../../store/useAsyncAction';
+import { Button } from '../buttons/Button';
 import { describeError } from '../feedback/describeError';
+import { ErrorText } from '../feedback/ErrorText';
 import { AppText } from '../text/AppText';
 import { DigitBoxes } from './DigitBoxes';
 
@@ -17,9 +19,10 @@ interface PinPadProps {
   message: string;
   /** Called on the fourth digit. A rejection shows under the boxes; the digits then clear. */
   onSubmit(pin: string): Promise<unknown>;
+  onForgotPin?(): void;
 }
 
-export function PinPad({ title, message, onSubmit }: PinPadProps): ReactNode {
+export function PinPad({ title, message, onSubmit, onForgotPin }: PinPadProps): ReactNode {
   const { t } = useTranslation();
   const [digits, setDigits] = useState('');
   const submit = useAsyncAction((pin: string) => onSubmit(pin).finally(() => setDigits('')));
@@ -67,9 +70,7 @@ export function PinPad({ title, message, onSubmit }: PinPadProps): ReactNode {
       <View className="min-h-5">
         {submit.isRunning && <ActivityIndicator color={colors.brand} />}
         {submit.error ? (
-          <AppText variant="detail" color="danger" role="alert" className="text-center">
-            {describeError(submit.error)}
-          </AppText>
+          <ErrorText text={describeError(submit.error)} className="text-center" />
         ) : null}
       </View>
       {['123', '456', '789'].map((row) => (
@@ -78,7 +79,16 @@ export function PinPad({ title, message, onSubmit }: PinPadProps): ReactNode {
         </View>
       ))}
       <View className="flex-row gap-3">
-        <View className="flex-1" />
+        <View className="flex-1 justify-center">
+          {onForgotPin && (
+            <Button
+              variant="link"
+              label={t('auth.forgotPinShort')}
+              accessibilityLabel={t('auth.forgotPin')}
+              onPress={onForgotPin}
+            />
+          )}
+        </View>
         {renderKey('0')}
         <Pressable
           role="button"

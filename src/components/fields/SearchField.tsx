@@ -7,6 +7,7 @@ import { TextInput, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { IconButton } from '../buttons/IconButton';
+import { useFocusedFieldRef } from '../scrolling/focusedField';
 import { getControlClasses } from './FieldFrame';
 import { INPUT_CLASSES } from './TextField';
 
@@ -22,6 +23,8 @@ interface SearchFieldProps {
 export function SearchField({ label, autoFocus, onSearch }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useFocusedFieldRef(isFocused, 'top');
   const scheduleSearch = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
   useEffect(() => scheduleSearch.cancel, [scheduleSearch]);
 
@@ -31,7 +34,7 @@ export function SearchField({ label, autoFocus, onSearch }: SearchFieldProps): R
   }
 
   return (
-    <View className={getControlClasses(undefined)}>
+    <View ref={frameRef} className={getControlClasses(undefined, isFocused)}>
       <Search size={20} color={colors.muted} />
       <TextInput
         role="searchbox"
@@ -44,6 +47,8 @@ export function SearchField({ label, autoFocus, onSearch }: SearchFieldProps): R
         returnKeyType="search"
         value={text}
         onChangeText={changeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         className={INPUT_CLASSES}
       />
       {text !== '' && (

@@ -3,6 +3,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
+import { useFocusedFieldRef } from '../scrolling/focusedField';
 import { FieldFrame, type FieldProps, getControlClasses } from './FieldFrame';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -25,8 +26,9 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useFocusedFieldRef(isFocused, 'nearest', error);
   return (
-    <FieldFrame label={label} isOptional={isOptional} hint={hint} error={error}>
+    <FieldFrame ref={frameRef} label={label} isOptional={isOptional} hint={hint} error={error}>
       <View className={getControlClasses(error, isFocused)}>
         {Icon && <Icon size={20} color={colors.muted} />}
         <TextInput

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../text/AppText';
 import { useAppNavigation } from './useAppNavigation';
+import { useBackOverride } from './useBackOverride';
 
 interface HeaderProps {
   title: string;
@@ -13,12 +14,14 @@ interface HeaderProps {
   subtitle?: ReactNode;
   /** One `IconButton`. */
   action?: ReactNode;
+  /** Replaces leaving the screen, such as to return to its previous step. */
   onBack?(): void;
 }
 
 export function Header({ title, subtitle, action, onBack }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  useBackOverride(onBack);
   return (
     <View className="min-h-header flex-row items-center gap-2 px-4 py-1">
       <IconButton
@@ -27,7 +30,13 @@ export function Header({ title, subtitle, action, onBack }: HeaderProps): ReactN
         onPress={onBack ?? navigation.goBack}
       />
       <View className="flex-1">
-        <AppText variant="heading" role="heading" className="text-center" numberOfLines={2}>
+        <AppText
+          variant="heading"
+          role="heading"
+          className="text-center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </AppText>
         {subtitle ? (

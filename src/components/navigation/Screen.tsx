@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
+import { ContentScrollView } from '../scrolling/ContentScrollView';
 import { ScreenFrame } from './ScreenFrame';
 import { type ScrollingScreenProps, useScrollProps } from './useScrollProps';
 
@@ -8,7 +8,7 @@ import { type ScrollingScreenProps, useScrollProps } from './useScrollProps';
 export function Screen(props: ScrollingScreenProps): ReactNode {
   return (
     <ScreenFrame {...props}>
-      <ScrollView {...useScrollProps(props)}>{props.children}</ScrollView>
+      <ContentScrollView {...useScrollProps(props)}>{props.children}</ContentScrollView>
     </ScreenFrame>
   );
 }

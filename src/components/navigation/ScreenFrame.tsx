@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignedInContext } from '../../store/hooks';
 import { ErrorNotice, type FailureSource } from '../feedback/ErrorNotice';
 import { SyncBanner } from '../feedback/SyncBanner';
+import { useIsTab } from './useIsTab';
 
 export interface ScreenFrameProps {
   header?: ReactNode;
@@ -16,6 +16,7 @@ export interface ScreenFrameProps {
   floatingButton?: ReactNode;
   /** The failures of these actions show above the footer, where scrolling cannot hide them. */
   actions?: FailureSource[];
+  hidesSyncBanner?: boolean;
   children?: ReactNode;
 }
 
@@ -25,10 +26,11 @@ export function ScreenFrame({
   footer,
   floatingButton,
   actions = [],
+  hidesSyncBanner,
   children,
 }: ScreenFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTab = useIsTab();
   const isSignedIn = use(SignedInContext) !== null;
   const failedAction = actions.find((action) => action.error);
   return (
@@ -38,7 +40,7 @@ export function ScreenFrame({
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="w-full max-w-column flex-1 self-center">
-          {isSignedIn && <SyncBanner showsProgress={isTab} />}
+          {isSignedIn && !hidesSyncBanner && <SyncBanner showsProgress={isTab} />}
           {header}
           <View className="flex-1">
             {children}

@@ -16,7 +16,7 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactNod
     <View className="flex-row items-center gap-3 px-gutter py-2">
       <Avatar name={useAccount().displayName} size={52} />
       <View className="flex-1">
-        <AppText variant="heading" role="heading" numberOfLines={2}>
+        <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
         {subtitle ? (

@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 
 import type { Role } from '../../domain/roles';
 import type { terms } from '../../i18n/en/common';
+import type { SqlExecutor } from '../../services/sqlite/SqlDatabase';
 
 /** `routes/flows.ts` merges the routes of every flow into this interface. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
@@ -21,6 +22,7 @@ export interface TabDefinition {
   icon: LucideIcon;
   roles: readonly Role[];
   component: ComponentType;
+  countBadgeItems?(executor: SqlExecutor): Promise<number>;
 }
 
 /** The stack screens and the tabs of one directory under `screens/`. */

@@ -1,7 +1,8 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { DiscardDialog } from '../sheets/DiscardDialog';
+import { ConfirmDialog } from '../sheets/ConfirmDialog';
 import { useAppNavigation } from './useAppNavigation';
 
 interface DiscardGuard {
@@ -13,6 +14,7 @@ interface DiscardGuard {
 
 /** Asks before the back button, a swipe or Android's back discards unsaved edits. */
 export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -25,7 +27,12 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): DiscardGuard {
       isLeavingAllowed.current = true;
     },
     dialog: blockedAction && (
-      <DiscardDialog
+      <ConfirmDialog
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
+        isDestructive
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

@@ -15,7 +15,6 @@ export function useScrollProps({
 }: ScrollingScreenProps): ScrollViewProps {
   const refresh = useAsyncAction(async () => onRefresh?.());
   return {
-    keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       flexGrow: 1,
       gap: 12,

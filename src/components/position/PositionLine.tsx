@@ -24,7 +24,7 @@ export function PositionLine({
     <AppText variant="caption" color="muted">
       {position.isLowAccuracy ? (
         <>
-          {text && `${text} · `}
+          {text && `${text}\n`}
           <AppText variant="captionStrong" color="danger">
             {accuracyText}
           </AppText>

@@ -40,7 +40,7 @@ export function ConfirmDialog({
   return (
     <Overlay alignment="center" onClose={onClose}>
       <View className="mb-12 w-[90%] max-w-[400px] shrink rounded-dialog bg-white">
-        <ScrollView contentContainerClassName="gap-3 p-6">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-6">
           <View className="items-center">
             <Disc icon={TriangleAlert} tone={isDestructive ? 'danger' : 'warning'} size={56} />
           </View>

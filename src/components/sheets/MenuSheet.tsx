@@ -35,6 +35,7 @@ export function MenuSheet({ title, items, onClose }: MenuProps & { onClose(): vo
               title={label}
               detail={detail}
               accessibilityLabel={label}
+              hidesChevron
               leading={<Disc icon={icon} tone={isDestructive ? 'danger' : 'brand'} size={40} />}
               onPress={() => {
                 onClose();

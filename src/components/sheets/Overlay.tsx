@@ -3,6 +3,8 @@ import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldScrollerContext } from '../scrolling/focusedField';
+
 interface OverlayProps {
   alignment: 'center' | 'flex-end';
   onClose(): void;
@@ -14,8 +16,13 @@ export function Overlay({ alignment, onClose, children }: OverlayProps): ReactNo
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
         <View
+          onAccessibilityEscape={onClose}
           className="flex-1 items-center"
           style={{ justifyContent: alignment, paddingTop: insets.top + 24 }}
         >
@@ -25,7 +32,8 @@ export function Overlay({ alignment, onClose, children }: OverlayProps): ReactNo
             onPress={onClose}
             className="absolute inset-0 bg-panel/60"
           />
-          {children}
+          {/* A field in the overlay must not scroll the screen behind it. */}
+          <FieldScrollerContext value={null}>{children}</FieldScrollerContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -4,9 +4,9 @@ import { FlatList } from 'react-native';
 
 import { matchesSearch } from '../../domain/text';
 import { Button } from '../buttons/Button';
+import { EmptyListText } from '../feedback/EmptyListText';
 import { CheckRow } from '../fields/CheckRow';
 import { SearchField } from '../fields/SearchField';
-import { AppText } from '../text/AppText';
 import { Sheet } from './Sheet';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 7;
@@ -66,7 +66,14 @@ export function PickerSheet<Value extends string>({
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer} hasOwnScrolling>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={footer}
+      hasOwnScrolling
+      // The search field stays still while the number of matches changes.
+      isFullHeight={searchText !== ''}
+    >
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchField label={t('common.search')} onSearch={setSearchText} />
       )}
@@ -84,9 +91,7 @@ export function PickerSheet<Value extends string>({
           />
         )}
         ListEmptyComponent={
-          <AppText color="muted" className="py-8 text-center">
-            {t(options.length > 0 ? 'common.noMatches' : 'common.noOptions')}
-          </AppText>
+          <EmptyListText text={t(options.length > 0 ? 'common.noMatches' : 'common.noOptions')} />
         }
       />
     </Sheet>

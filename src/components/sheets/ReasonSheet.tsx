@@ -49,6 +49,7 @@ export function ReasonSheet({
   return (
     <Sheet
       title={title}
+      hasUnsavedEdits={text.trim() !== '' && !suggestions?.includes(text)}
       onClose={onClose}
       footer={
         <Button

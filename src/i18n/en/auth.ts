@@ -12,6 +12,7 @@ export const auth = {
   emailHint: 'We email you a code. There is no password.',
   emailPlaceholder: 'you@company.com',
   forgotPin: 'Forgot your PIN?',
+  forgotPinShort: 'Forgot PIN?',
   invalidEmail: 'Enter an email address, such as name@example.com.',
   invitationDetail: '{{role}} · invited by {{name}}',
   invitedMessage: 'Join your team to start working.',

@@ -142,7 +142,7 @@ const kind = {
     broken: '{{code}} was broken.',
     missing: '{{code}} was missing.',
     headspace: '{{code}} had headspace.',
-    mislabeled: '{{code}} was wrongly labelled.',
+    mislabeled: '{{code}} was mislabeled.',
     note: 'The lab’s note: “{{note}}”',
     advice: 'Agree with the lab whether to analyze the samples or to sample again.',
   },

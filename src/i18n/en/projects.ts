@@ -20,7 +20,7 @@ export const projects = {
     team: { title: 'Invite your team', detail: 'You can go on while they accept.' },
     project: { title: 'Set up a project', detail: 'One site for one client.' },
     locations: { title: 'Add locations', detail: 'Type them in or import a file.' },
-    event: { title: 'Publish an event', detail: 'It goes to your technicians’ phones.' },
+    event: { title: 'Publish an event', detail: 'It goes to your crew’s phones.' },
   },
   project: {
     title: 'Project',
@@ -48,13 +48,11 @@ export const projects = {
     searchLocations: 'Search locations',
   },
   projectEditor: {
-    addLab: 'Add a lab',
     client: 'Client',
     editTitle: 'Edit project',
     lab: 'Lab',
     lengthUnit: 'Depths and elevations in',
     lengthUnitHint: 'Changing the unit does not convert values that are already entered.',
-    lengthUnits: { ft: 'Feet', m: 'Meters' },
     name: 'Project name',
     newTitle: 'New project',
     poNumber: 'PO number',
@@ -94,6 +92,8 @@ export const projects = {
     useMyPosition: 'Use my position',
     well: 'Well construction (optional)',
     wellDepth: 'Well depth',
+    wellHint:
+      'Well depth is measured from the top of casing, like water levels. Screen depths are below ground.',
   },
   event: {
     title: 'Event',

@@ -1,7 +1,7 @@
 export const settings = {
   account: 'Account',
   catalog: 'Analysis catalog',
-  catalogDetail: 'Bottles, preservatives, hold times',
+  catalogDetail: 'Bottles and hold times',
   changeName: 'Change name',
   changePin: 'Change PIN',
   closeOrganization: 'Join another organization',
@@ -19,7 +19,7 @@ export const settings = {
   pinChangedMessage: 'Use it from now on. Your other phones will ask you to sign in again.',
   pinChangedTitle: 'Your new PIN is set',
   printers: 'Printers',
-  printersDetail: 'For bottle labels and cooler seals',
+  printersDetail: 'For labels and seals',
   publicDomain: 'Public domain',
   signOut: 'Sign out',
   signOutConfirm: 'Sign out of this phone',
@@ -28,7 +28,7 @@ export const settings = {
   signOutTitle: 'Sign out?',
   signedInAs: 'Signed in as {{email}}',
   syncStatus: 'Sync status. {{status}}',
-  teamDetail: 'Members, invitations and phones',
+  teamDetail: 'Members and invitations',
   unsyncedConfirm: 'Delete and sign out',
   unsyncedMessage_one:
     '{{count}} record or photo exists only on this phone. Signing out deletes it for good.',

@@ -9,12 +9,13 @@ export const sync = {
   itemCount_other: '{{count}} unsynced items',
   retry: 'Retry',
   retryItem: 'Retry {{title}}',
+  shortItemCount: '{{count}} unsynced',
   signIn: 'Sign in again',
   state: {
     expired: 'Sign in to sync',
     failed: 'Needs attention',
     offline: 'Offline',
-    retrying: 'Server not reached',
+    retrying: 'No server reply',
     syncing: 'Syncing',
   },
   stateMessage: {
@@ -27,6 +28,6 @@ export const sync = {
     syncing: 'Your work is on its way to the server.',
   },
   syncNow: 'Sync now',
-  title: 'Unsynced items',
+  title: 'Sync',
   waiting: 'Waiting',
 };

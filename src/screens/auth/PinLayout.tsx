@@ -13,7 +13,7 @@ interface PinLayoutProps {
 /** Aligns a keypad to the bottom, so its keys stay still when the text above them changes. */
 export function PinLayout({ title, userName, children }: PinLayoutProps): ReactNode {
   return (
-    <Screen header={<Header title={title} subtitle={userName} />}>
+    <Screen header={<Header title={title} subtitle={userName} />} hidesSyncBanner>
       <View className="grow justify-end gap-1">{children}</View>
     </Screen>
   );

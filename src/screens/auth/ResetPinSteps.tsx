@@ -34,7 +34,7 @@ export function ResetPinSteps({ session, onComplete }: ResetPinStepsProps): Reac
     );
   }
   return (
-    <Screen header={<Header title={t('auth.resetPin')} />}>
+    <Screen header={<Header title={t('auth.resetPin')} />} hidesSyncBanner>
       <CodeStep
         email={email}
         onSubmit={(code) => resetPin(services, session, { code, newPin }).then(onComplete)}

@@ -14,7 +14,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   const { t } = useTranslation();
   const services = useServices();
   return (
-    <Screen header={<Header title={t('auth.signIn')} />}>
+    <Screen header={<Header title={t('auth.signIn')} />} hidesSyncBanner>
       <CodeStep
         email={email}
         onSubmit={async (code) => openNextStep(navigation, await verifyCode(services, email, code))}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirmPin } from '../../commands/session/pins';
-import { Button } from '../../components/buttons/Button';
 import { PinPad } from '../../components/fields/PinPad';
 import type { ScreenProps } from '../../components/navigation/types';
 import { useServices } from '../../store/hooks';
@@ -23,14 +22,12 @@ export function SignInPinScreen({ navigation, route }: ScreenProps<'SignInPin'>)
   return (
     <PinLayout title={t('auth.pin')} userName={session.account.displayName}>
       {session.account.hasPin ? (
-        <>
-          <PinPad title={t('auth.pinTitle')} message={t('auth.pinMessage')} onSubmit={submitPin} />
-          <Button
-            variant="link"
-            label={t('auth.forgotPin')}
-            onPress={() => navigation.navigate('SignInResetPin', { session })}
-          />
-        </>
+        <PinPad
+          title={t('auth.pinTitle')}
+          message={t('auth.pinMessage')}
+          onSubmit={submitPin}
+          onForgotPin={() => navigation.navigate('SignInResetPin', { session })}
+        />
       ) : (
         <NewPinPad onSubmit={submitPin} />
       )}

@@ -47,6 +47,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   return (
     <Screen
       header={account ? <Header title={t('auth.signIn')} /> : <BrandHeader />}
+      hidesSyncBanner
       actions={[send]}
       footer={
         <Button

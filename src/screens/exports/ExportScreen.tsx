@@ -26,6 +26,7 @@ import { formatEventDates } from '../../domain/planning/descriptions';
 import { useAppSelector, useWorkspace } from '../../store/hooks';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { useDatabaseQuery } from '../../store/useQuery';
+import { NewEventButton } from '../projects/shared/NewEventButton';
 
 type ExportKind = DataFileKind | 'report';
 
@@ -57,7 +58,9 @@ function ExportForm({ project, events, eventId }: ExportChoices & { eventId?: st
           icon={Share}
           title={t('exports.emptyTitle')}
           message={t('exports.emptyMessage')}
-        />
+        >
+          <NewEventButton project={project} />
+        </EmptyState>
       </Screen>
     );
   }

@@ -44,6 +44,7 @@ export function ColumnsSheet({
   return (
     <Sheet
       title={t('imports.columns')}
+      hasUnsavedEdits={mapping !== preview.mapping}
       onClose={onClose}
       footer={
         <Button

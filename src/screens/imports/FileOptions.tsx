@@ -7,10 +7,9 @@ import type { ImportPreview } from '../../commands/imports/previewLocations';
 import { Disc } from '../../components/cards/Disc';
 import { RowCard } from '../../components/cards/Row';
 import { ChoiceField } from '../../components/fields/ChoiceField';
+import { LengthUnitField } from '../../components/fields/LengthUnitField';
 import type { Project } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
-
-const LENGTH_UNITS = ['ft', 'm'] as const;
 
 interface FileOptionsProps {
   project: Project;
@@ -59,10 +58,9 @@ export function FileOptions({
         onPress={onEditColumns}
       />
       {(preview.hasUnlabeledLengths || needsUnit || options.lengthUnit) && (
-        <ChoiceField
+        <LengthUnitField
           label={t('imports.lengthUnit')}
           hint={mapping.casingDiameter >= 0 ? t('imports.unitHint') : undefined}
-          options={LENGTH_UNITS.map((value) => ({ value, label: t(`imports.unit.${value}`) }))}
           value={options.lengthUnit ?? (needsUnit ? null : project.lengthUnit)}
           onChange={(lengthUnit) => onChange({ ...options, lengthUnit })}
         />

@@ -5,14 +5,16 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Card } from '../../components/cards/Card';
 import { Chip, ChipRow } from '../../components/cards/Chip';
 import { RowCard } from '../../components/cards/Row';
 import { AppText } from '../../components/text/AppText';
 import { describeLocation } from '../../domain/fieldwork/descriptions';
-import { formatCoordinates, getCoordinates } from '../../domain/position';
 import type { Project, Schemas } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
+import { CoordinatesLine } from '../projects/shared/CoordinatesLine';
 
 const CHANGE_STYLES = {
   new: { tone: 'success', icon: Plus },
@@ -28,21 +30,23 @@ interface ImportedLocationCardProps {
 export function ImportedLocationCard({ entry, unit }: ImportedLocationCardProps): ReactNode {
   const { t } = useTranslation();
   const { location, change } = entry;
-  const coordinates = getCoordinates(location);
   const depth = location.wellDepth;
   return (
-    <RowCard
-      title={location.name}
-      detail={coordinates ? formatCoordinates(coordinates) : t('imports.noPosition')}
-      trailing={<Chip label={t(`imports.change.${change}`)} {...CHANGE_STYLES[change]} />}
-    >
+    <Card>
+      <View className="flex-row items-start gap-3">
+        <AppText variant="strong" className="flex-1">
+          {location.name}
+        </AppText>
+        <Chip label={t(`imports.change.${change}`)} {...CHANGE_STYLES[change]} />
+      </View>
       <AppText variant="detail" color="muted">
         {joinDetails(
           describeLocation(location, unit),
           depth !== null && t('imports.depth', { depth, unit }),
         )}
       </AppText>
-    </RowCard>
+      <CoordinatesLine location={location} />
+    </Card>
   );
 }
 

@@ -1,5 +1,3 @@
-import { NewEventButton } from '../projects/shared/NewEventButton';
-import { EmptyListText } from '../../components/feedback/EmptyListText';
 import Radar from 'lucide-react-native/icons/radar';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
@@ -8,6 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
+import { EmptyListText } from '../../components/feedback/EmptyListText';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SearchField } from '../../components/fields/SearchField';
 import { FallbackScreen } from '../../components/navigation/FallbackScreen';
@@ -19,6 +18,7 @@ import { findSiteOverview } from '../../database/monitor';
 import { cleanText, matchesSearch } from '../../domain/text';
 import { useCurrentTime } from '../../store/useCurrentTime';
 import { useDatabaseQuery } from '../../store/useQuery';
+import { NewEventButton } from '../projects/shared/NewEventButton';
 import { describeEntry, type FeedEntry } from './describeEntry';
 import { EventPicker } from './EventPicker';
 import { FeedRow } from './FeedRow';

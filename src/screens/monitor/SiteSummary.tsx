@@ -7,6 +7,8 @@ import { Pressable, View } from 'react-native';
 import { Chip, ChipRow } from '../../components/cards/Chip';
 import { SiteMap } from '../../components/map/SiteMap';
 import { useAppNavigation } from '../../components/navigation/useAppNavigation';
+import { AppText } from '../../components/text/AppText';
+import { colors } from '../../constants/theme';
 import type { MonitorSnapshot, SiteOverview } from '../../database/monitor';
 import { describeAge } from './describeAge';
 import { StatTile } from './StatTile';
@@ -45,6 +47,27 @@ export function SiteSummary({
         lengthUnit={project.lengthUnit}
         onPinPress={(locationId) => navigate('LocationWork', { eventId: event.id, locationId })}
       />
+      <Pressable
+        role="button"
+        aria-label={t('monitor.changeEvent', { name: event.name })}
+        disabled={!canSelectEvent}
+        onPress={() => onEventPress()}
+        className="-my-3 min-h-target flex-row items-center gap-1 py-3 active:opacity-70"
+      >
+        <AppText
+          variant="strong"
+          color={canSelectEvent ? 'brand' : 'ink'}
+          className="shrink"
+          numberOfLines={2}
+        >
+          {event.name}
+        </AppText>
+        {canSelectEvent && (
+          <View>
+            <ChevronDown size={20} color={colors.brand} />
+          </View>
+        )}
+      </Pressable>
       <View className="flex-row flex-wrap gap-2">
         <StatTile
           value={`${snapshot.progress.collectedCount}/${snapshot.progress.plannedCount}`}
@@ -64,16 +87,6 @@ export function SiteSummary({
         />
       </View>
       <ChipRow>
-        <Pressable
-          role="button"
-          aria-label={t('monitor.changeEvent', { name: event.name })}
-          hitSlop={12}
-          disabled={!canSelectEvent}
-          onPress={() => onEventPress()}
-          className="max-w-full active:opacity-70"
-        >
-          <Chip tone="brand" icon={canSelectEvent ? ChevronDown : undefined} label={event.name} />
-        </Pressable>
         {snapshot.technicians.map(({ id, displayName: name, lastSyncAt }) => (
           <Chip
             key={id}

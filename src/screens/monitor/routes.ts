@@ -1,6 +1,7 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 
 import type { Flow } from '../../components/navigation/types';
+import { countOpenReviewItems } from '../../database/reviews';
 import { MANAGER_ROLES } from '../../domain/roles';
 import { MonitorScreen } from './MonitorScreen';
 import { ReviewItemScreen } from './review/ReviewItemScreen';
@@ -18,5 +19,13 @@ export const monitorFlow: Flow<MonitorParams> = {
     ProjectReviews: ProjectReviewsScreen,
     ReviewItem: ReviewItemScreen,
   },
-  tabs: [{ name: 'Review', icon: Inbox, roles: MANAGER_ROLES, component: ReviewTab }],
+  tabs: [
+    {
+      name: 'Review',
+      icon: Inbox,
+      roles: MANAGER_ROLES,
+      component: ReviewTab,
+      countBadgeItems: (executor) => countOpenReviewItems(executor, null),
+    },
+  ],
 };

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { changePin, confirmPin } from '../../commands/session/pins';
-import { Button } from '../../components/buttons/Button';
 import { PinPad } from '../../components/fields/PinPad';
 import type { ScreenProps } from '../../components/navigation/types';
 import { useAccount, useWorkspace } from '../../store/hooks';
@@ -20,21 +19,15 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): React
   return (
     <PinLayout title={t('settings.changePin')} userName={displayName}>
       {currentPin === null ? (
-        <>
-          <PinPad
-            title={t('auth.currentPinTitle')}
-            message={t('auth.currentPinMessage')}
-            onSubmit={async (pin) => {
-              await confirmPin(services, getSession(), pin);
-              setCurrentPin(pin);
-            }}
-          />
-          <Button
-            variant="link"
-            label={t('auth.forgotPin')}
-            onPress={() => navigation.replace('ResetPin')}
-          />
-        </>
+        <PinPad
+          title={t('auth.currentPinTitle')}
+          message={t('auth.currentPinMessage')}
+          onSubmit={async (pin) => {
+            await confirmPin(services, getSession(), pin);
+            setCurrentPin(pin);
+          }}
+          onForgotPin={() => navigation.replace('ResetPin')}
+        />
       ) : (
         <NewPinPad
           onSubmit={async (newPin) => {

@@ -1,6 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import TestTubes from 'lucide-react-native/icons/test-tubes';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,7 @@ export function OrganizationSection(): ReactNode {
           onPress={() => navigation.navigate('Labs')}
         />
         <SettingsRow
-          icon={TestTubes}
+          icon={BookOpenText}
           title={t('settings.catalog')}
           detail={t('settings.catalogDetail')}
           onPress={() => navigation.navigate('Catalog')}

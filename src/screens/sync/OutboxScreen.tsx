@@ -27,9 +27,13 @@ export function OutboxScreen(): ReactNode {
   const status = useAppSelector((state) => state.sync);
   const query = useDatabaseQuery(listUnsyncedWork);
   const condition = getSyncCondition(status);
+  const count = status.pendingCount + status.failedCount;
   return (
     <ListScreen
-      header={<Header title={t('sync.title')} />}
+      header={
+        <Header title={t('sync.title')} subtitle={count > 0 && t('sync.itemCount', { count })} />
+      }
+      hidesSyncBanner
       query={query}
       items={query.data}
       renderItem={(item) =>
@@ -45,7 +49,13 @@ export function OutboxScreen(): ReactNode {
       onRefresh={sync.syncNow}
       footer={<SyncButtons />}
     >
-      {condition && <Notice message={t(`sync.stateMessage.${condition}`)} />}
+      {condition && (
+        <Notice
+          tone={condition === 'expired' || condition === 'failed' ? 'warning' : 'neutral'}
+          title={t(`sync.state.${condition}`)}
+          message={t(`sync.stateMessage.${condition}`)}
+        />
+      )}
     </ListScreen>
   );
 }

@@ -7,30 +7,22 @@ import { Button } from '../../components/buttons/Button';
 import { FormTextField } from '../../components/fields/FormFields';
 import { Header } from '../../components/navigation/Header';
 import { Screen } from '../../components/navigation/Screen';
-import type { ScreenProps } from '../../components/navigation/types';
-import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
+import { useEditor } from '../../components/navigation/useEditor';
 import { useWorkspace } from '../../store/hooks';
-import { useAsyncAction } from '../../store/useAsyncAction';
 import { EMAIL_FIELD_PROPS, useEmailForm } from '../auth/emailForm';
 import { useRoleFields } from './useRoleFields';
 import { useTeamReload } from './useTeam';
 
-export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactNode {
+export function InviteScreen(): ReactNode {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const reloadTeam = useTeamReload();
-  const { control, handleSubmit, formState } = useEmailForm();
+  const form = useEmailForm();
   const roleFields = useRoleFields({ role: 'tech', labId: null });
-  const discardGuard = useDiscardGuard(formState.isDirty);
-  const invite = useAsyncAction(
-    handleSubmit(async ({ email }) => {
-      await inviteUser(workspace, { email, ...roleFields.getValues() });
-      workspace.services.haptics.signalSuccess();
-      reloadTeam();
-      discardGuard.allowLeaving();
-      navigation.goBack();
-    }),
-  );
+  const { save: invite, dialog } = useEditor(form, {
+    saveValues: ({ email }) =>
+      inviteUser(workspace, { email, ...roleFields.getValues() }).then(reloadTeam),
+  });
   return (
     <Screen
       header={<Header title={t('team.invite')} />}
@@ -47,13 +39,13 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactNode {
     >
       <FormTextField
         {...EMAIL_FIELD_PROPS}
-        control={control}
+        control={form.control}
         name="email"
         label={t('auth.email')}
         hint={t('team.inviteHint')}
       />
       {roleFields.fields}
-      {discardGuard.dialog}
+      {dialog}
     </Screen>
   );
 }

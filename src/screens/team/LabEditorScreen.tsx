@@ -12,15 +12,13 @@ import { FallbackScreen } from '../../components/navigation/FallbackScreen';
 import { Header } from '../../components/navigation/Header';
 import { Screen } from '../../components/navigation/Screen';
 import type { ScreenProps } from '../../components/navigation/types';
-import { useAppNavigation } from '../../components/navigation/useAppNavigation';
-import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
+import { useEditor } from '../../components/navigation/useEditor';
 import { findLab } from '../../database/organization';
-import { pickChangedFields } from '../../domain/changedFields';
+import { saveChangedFields } from '../../domain/changedFields';
 import { createEmailSchema } from '../../domain/emailSchema';
 import { createTextSchema } from '../../domain/fieldSchemas';
 import type { Lab } from '../../domain/records';
 import { useWorkspace } from '../../store/hooks';
-import { useAsyncAction } from '../../store/useAsyncAction';
 import { useDatabaseQuery } from '../../store/useQuery';
 import { EMAIL_FIELD_PROPS } from '../auth/emailForm';
 
@@ -30,38 +28,23 @@ const resolver = standardSchemaResolver(
 
 function LabForm({ lab }: { lab: Lab | null }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const workspace = useWorkspace();
   // A field that a pull changes while the form is open must not count as the user's edit.
-  const [defaultValues] = useState({
-    name: lab?.name ?? '',
-    contactEmail: lab?.contactEmail ?? '',
+  const [original] = useState(lab);
+  const form = useForm({ resolver, defaultValues: original ?? { name: '', contactEmail: '' } });
+  const { control } = form;
+  const { save, dialog } = useEditor(form, {
+    async saveValues(values) {
+      await (original
+        ? saveChangedFields(original, values, (changes) => updateLab(workspace, changes))
+        : createLab(workspace, values));
+    },
   });
-  const { control, handleSubmit, formState } = useForm({ resolver, defaultValues });
-  const discardGuard = useDiscardGuard(formState.isDirty);
-  const save = useAsyncAction(
-    handleSubmit(async (values) => {
-      const changes = pickChangedFields(defaultValues, values);
-      if (lab === null) await createLab(workspace, values);
-      else if (Object.keys(changes).length > 0)
-        await updateLab(workspace, { ...changes, id: lab.id });
-      workspace.services.haptics.signalSuccess();
-      discardGuard.allowLeaving();
-      navigation.goBack();
-    }),
-  );
   return (
     <Screen
       header={<Header title={t(lab ? 'team.editLab' : 'team.addLab')} />}
       actions={[save]}
-      footer={
-        <Button
-          label={t('common.save')}
-          isWide
-          isBusy={formState.isSubmitSuccessful || save.isRunning}
-          onPress={save.run}
-        />
-      }
+      footer={<Button label={t('common.save')} isWide isBusy={save.isRunning} onPress={save.run} />}
     >
       <FormTextField
         control={control}
@@ -76,7 +59,7 @@ function LabForm({ lab }: { lab: Lab | null }): ReactNode {
         label={t('team.contactEmail')}
         hint={t('team.contactEmailHint')}
       />
-      {discardGuard.dialog}
+      {dialog}
     </Screen>
   );
 }

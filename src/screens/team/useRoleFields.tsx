@@ -1,19 +1,16 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MemberRole } from '../../commands/team/teamRequests';
-import { Button } from '../../components/buttons/Button';
 import { RowGroup } from '../../components/cards/Card';
 import { CheckRow } from '../../components/fields/CheckRow';
 import { FieldFrame } from '../../components/fields/FieldFrame';
-import { SelectField } from '../../components/fields/SelectField';
-import { useAppNavigation } from '../../components/navigation/useAppNavigation';
 import { listLabs } from '../../database/organization';
 import { AppError } from '../../domain/AppError';
 import type { Role } from '../../domain/roles';
 import { useDatabaseQuery } from '../../store/useQuery';
+import { getDefaultLabId, LabField } from './LabField';
 
 const ROLE_ORDER: Role[] = ['tech', 'lab', 'courier', 'pm', 'owner'];
 
@@ -25,28 +22,14 @@ interface RoleFields {
 
 export function useRoleFields(initialValues: MemberRole): RoleFields {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const labs = useDatabaseQuery(listLabs).data ?? [];
   const [role, setRole] = useState(initialValues.role);
   const [selectedLabId, setSelectedLabId] = useState(initialValues.labId);
-  const labId = selectedLabId ?? (labs.length === 1 ? labs[0]!.id : null);
+  const labId = selectedLabId ?? getDefaultLabId(labs);
 
-  const labField =
-    labs.length === 0 ? (
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label={t('team.addLab')}
-        onPress={() => navigation.navigate('LabEditor', {})}
-      />
-    ) : (
-      <SelectField
-        label={t('team.memberLab')}
-        options={labs.map((lab) => ({ value: lab.id, label: lab.name }))}
-        value={labId}
-        onChange={setSelectedLabId}
-      />
-    );
+  const labField = (
+    <LabField label={t('team.memberLab')} labs={labs} value={labId} onChange={setSelectedLabId} />
+  );
 
   return {
     getValues() {

@@ -1,3 +1,4 @@
+import { Sheet } from '../../../components/sheets/Sheet';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -8,7 +9,6 @@ import { FormTextField } from '../../../components/fields/FormFields';
 import type { LineValues } from '../../../domain/planning/eventPlan';
 import { analysisSchema, formatBottleInput } from '../../../domain/planning/formSchemas';
 import { EMPTY_LINE } from '../../../domain/planning/lineTemplates';
-import { FormSheet } from '../../projects/eventEditor/FormSheet';
 import { BottleFields } from '../../projects/shared/BottleFields';
 
 interface CustomLineSheetProps {
@@ -27,7 +27,7 @@ export function CustomLineSheet({ onAdd, onClose }: CustomLineSheetProps): React
     onClose();
   });
   return (
-    <FormSheet
+    <Sheet
       title={t('fieldwork.newSample.custom')}
       hasUnsavedEdits={form.formState.isDirty}
       footer={<Button label={t('common.add')} isWide onPress={submitForm} />}
@@ -42,6 +42,6 @@ export function CustomLineSheet({ onAdd, onClose }: CustomLineSheetProps): React
       <FormProvider {...form}>
         <BottleFields />
       </FormProvider>
-    </FormSheet>
+    </Sheet>
   );
 }

@@ -20,7 +20,7 @@ export function RelatedRecords({ item: { details, subjectId } }: { item: ReviewI
         <Row
           title={t('monitor.review.custody')}
           detail={joinDetails(details.coolerName, details.sealCode)}
-          leading={<Disc icon={Package} tone="brand" size={36} />}
+          leading={<Disc icon={Package} tone="brand" size={40} />}
           onPress={() => navigate('Custody', { coolerId: subjectId })}
         />
       </RowGroup>
@@ -32,7 +32,7 @@ export function RelatedRecords({ item: { details, subjectId } }: { item: ReviewI
       {'eventId' in details && (
         <Row
           title={joinDetails(details.locationName, details.eventName)}
-          leading={<Disc icon={MapPin} tone="brand" size={36} />}
+          leading={<Disc icon={MapPin} tone="brand" size={40} />}
           onPress={() => {
             const { eventId, locationId } = details;
             if (locationId) navigate('LocationWork', { eventId, locationId });
@@ -45,7 +45,7 @@ export function RelatedRecords({ item: { details, subjectId } }: { item: ReviewI
           key={id}
           title={name}
           isCode
-          leading={<Disc icon={TestTube} tone="brand" size={36} />}
+          leading={<Disc icon={TestTube} tone="brand" size={40} />}
           onPress={() => navigate('SampleSet', { sampleSetId: id })}
         />
       ))}

@@ -10,13 +10,13 @@ import { FormTextField } from '../../../components/fields/FormFields';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import type { ScreenProps } from '../../../components/navigation/types';
+import { useEditor } from '../../../components/navigation/useEditor';
+import { saveChangedFields } from '../../../domain/changedFields';
 import { analysisSchema, formatBottleInput } from '../../../domain/planning/formSchemas';
 import { buildCatalogLine, EMPTY_LINE } from '../../../domain/planning/lineTemplates';
 import { useWorkspace } from '../../../store/hooks';
 import { BottleFields } from '../shared/BottleFields';
 import { DeleteButton } from '../shared/DeleteButton';
-import { saveChangedFields } from '../shared/saveChangedFields';
-import { useEditor } from '../shared/useEditor';
 
 export function AnalysisEditorScreen({ route }: ScreenProps<'AnalysisEditor'>): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,11 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddButton } from '../../../components/buttons/AddButton';
+import { Button } from '../../../components/buttons/Button';
 import { RowCard } from '../../../components/cards/Row';
+import { EmptyListText } from '../../../components/feedback/EmptyListText';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
 import { SearchField } from '../../../components/fields/SearchField';
@@ -14,7 +16,6 @@ import { listCatalog } from '../../../database/catalog';
 import { describeAnalysis } from '../../../domain/planning/descriptions';
 import { matchesSearch } from '../../../domain/text';
 import { useDatabaseQuery } from '../../../store/useQuery';
-import { EmptyListText } from '../shared/EmptyListText';
 
 export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode {
   const { t } = useTranslation();
@@ -39,14 +40,16 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
           <EmptyListText text={t('common.noMatches')} />
         ) : (
           <EmptyState
-            icon={FlaskConical}
+            icon={BookOpenText}
             title={t('projects.catalog.emptyTitle')}
             message={t('projects.catalog.emptyMessage')}
           />
         )
       }
-      floatingButton={
-        <AddButton
+      footer={
+        <Button
+          icon={Plus}
+          isWide
           label={t('projects.catalog.newTitle')}
           onPress={() => navigation.navigate('AnalysisEditor', {})}
         />

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../../components/cards/Card';
 import { Row } from '../../../components/cards/Row';
+import { EmptyListText } from '../../../components/feedback/EmptyListText';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { AppText } from '../../../components/text/AppText';
 import { buildBottleOrder, countLineBottles } from '../../../domain/planning/bottleOrder';
 import type { PlanLine } from '../../../domain/planning/eventPlan';
 import { joinDetails } from '../../../domain/text';
-import { EmptyListText } from '../shared/EmptyListText';
 
 export function BottleOrderSheet({
   lines,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { publishEvent } from '../../../commands/events/publishEvent';
 import { Button } from '../../../components/buttons/Button';
+import { EmptyListText } from '../../../components/feedback/EmptyListText';
 import { FallbackScreen } from '../../../components/navigation/FallbackScreen';
 import { Header } from '../../../components/navigation/Header';
 import { ListScreen } from '../../../components/navigation/ListScreen';
@@ -16,7 +17,6 @@ import { readEventPlan } from '../../../domain/planning/planLines';
 import { useWorkspace } from '../../../store/hooks';
 import { useAsyncAction } from '../../../store/useAsyncAction';
 import { useDatabaseQuery } from '../../../store/useQuery';
-import { EmptyListText } from '../shared/EmptyListText';
 import { EventMenu } from './EventMenu';
 import { EventSummary } from './EventSummary';
 import { LineCard } from './LineRow';

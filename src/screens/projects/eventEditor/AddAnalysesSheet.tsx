@@ -9,12 +9,12 @@ import { Notice } from '../../../components/feedback/Notice';
 import { CheckRow } from '../../../components/fields/CheckRow';
 import { PressableField } from '../../../components/fields/PressableField';
 import { PickerSheet } from '../../../components/sheets/PickerSheet';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { summarizeNames } from '../../../domain/planning/descriptions';
 import { analysisSelectionSchema } from '../../../domain/planning/formSchemas';
 import { buildCatalogLines } from '../../../domain/planning/lineTemplates';
 import { addLines } from '../../../domain/planning/planLines';
 import { selectByIds } from '../../../domain/planning/selection';
-import { FormSheet } from './FormSheet';
 import { listAnalysisOptions } from './pickerOptions';
 import type { PlanSheetProps } from './PlanSheetProps';
 import { TargetFields } from './TargetFields';
@@ -69,7 +69,7 @@ export function AddAnalysesSheet({
     );
   }
   return (
-    <FormSheet
+    <Sheet
       title={t('projects.plan.addAnalyses')}
       hasUnsavedEdits
       onClose={onClose}
@@ -98,6 +98,6 @@ export function AddAnalysesSheet({
         />
       )}
       <Notice message={t('projects.catalog.confirmDefaults')} />
-    </FormSheet>
+    </Sheet>
   );
 }

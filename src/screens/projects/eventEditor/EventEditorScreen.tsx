@@ -15,6 +15,7 @@ import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import type { ScreenProps } from '../../../components/navigation/types';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
+import { useEditor } from '../../../components/navigation/useEditor';
 import { type EventEditorData, findEventEditorData } from '../../../database/eventsPlanning';
 import { formatFieldValue } from '../../../domain/numbers';
 import { describePlanSize } from '../../../domain/planning/descriptions';
@@ -22,7 +23,6 @@ import { eventSchema } from '../../../domain/planning/formSchemas';
 import { useWorkspace } from '../../../store/hooks';
 import { type QueryResult, useDatabaseQuery } from '../../../store/useQuery';
 import { BottleOrderSheet } from '../event/BottleOrderSheet';
-import { useEditor } from '../shared/useEditor';
 import { DetailsFields } from './DetailsFields';
 import { createInitialState } from './initialState';
 import { PublishButton } from './PublishButton';
@@ -58,6 +58,7 @@ function EventForm({ query, data, isCopy }: EventFormProps): ReactNode {
   const { save, dialog } = useEditor(form, {
     hasOtherEdits: plan !== initial.plan,
     async saveValues(values, shouldPublish: boolean) {
+      if (shouldPublish && values.assigneeIds.length === 0) setStep('details');
       const draft = { ...plan, values, shouldPublish };
       if (!original) return (await createEvent(workspace, data.project.id, draft)).event;
       await updateEvent(workspace, original, draft);

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { FormTextField } from '../../../components/fields/FormFields';
 import { PickerSheet } from '../../../components/sheets/PickerSheet';
+import { Sheet } from '../../../components/sheets/Sheet';
 import { isBlank } from '../../../domain/fieldwork/sampleSets';
 import { formatFieldValue } from '../../../domain/numbers';
 import type { PlanLine } from '../../../domain/planning/eventPlan';
@@ -16,7 +17,6 @@ import { addLines, editLineAtLocation, replaceLine } from '../../../domain/plann
 import { selectByIds } from '../../../domain/planning/selection';
 import type { Location } from '../../../domain/records';
 import { BottleFields } from '../shared/BottleFields';
-import { FormSheet } from './FormSheet';
 import { listAnalysisOptions } from './pickerOptions';
 import type { PlanSheetProps } from './PlanSheetProps';
 import { TargetFields } from './TargetFields';
@@ -103,7 +103,7 @@ export function LineSheet({
     ? t('projects.line.editTitleAt', { name: location.name })
     : t('projects.line.editTitle');
   return (
-    <FormSheet title={title} footer={footer} hasUnsavedEdits={isDirty} onClose={onClose}>
+    <Sheet title={title} footer={footer} hasUnsavedEdits={isDirty} onClose={onClose}>
       <FormProvider {...form}>
         <FormTextField
           control={control}
@@ -115,7 +115,7 @@ export function LineSheet({
         />
         <Button
           variant="secondary"
-          icon={FlaskConical}
+          icon={BookOpenText}
           label={t('projects.line.fillFromCatalog')}
           onPress={() => setIsPicking(true)}
         />
@@ -144,6 +144,6 @@ export function LineSheet({
           onClose={() => setIsPicking(false)}
         />
       )}
-    </FormSheet>
+    </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/buttons/Button';
 import { ActionTile } from '../../../components/cards/ActionTile';
+import { EmptyListText } from '../../../components/feedback/EmptyListText';
 import { Notice } from '../../../components/feedback/Notice';
 import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen } from '../../../components/navigation/ListScreen';
@@ -21,7 +22,6 @@ import type { Location } from '../../../domain/records';
 import { matchesSearch } from '../../../domain/text';
 import type { QueryResult } from '../../../store/useQuery';
 import { LineCard } from '../event/LineRow';
-import { EmptyListText } from '../shared/EmptyListText';
 import { AddAnalysesSheet } from './AddAnalysesSheet';
 import { AddQcSheet } from './AddQcSheet';
 import { LineSheet } from './LineSheet';

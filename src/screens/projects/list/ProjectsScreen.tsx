@@ -1,12 +1,13 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import { type ReactNode, useState } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AddButton } from '../../../components/buttons/AddButton';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { EmptyListText } from '../../../components/feedback/EmptyListText';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PillToggle } from '../../../components/fields/PillToggle';
 import { SearchField } from '../../../components/fields/SearchField';
@@ -17,7 +18,7 @@ import { findPortfolio } from '../../../database/projects';
 import { matchesSearch } from '../../../domain/text';
 import { useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
-import { EmptyListText } from '../shared/EmptyListText';
+import { FirstProjectIntro } from './FirstProjectIntro';
 import { ProjectCard } from './ProjectCard';
 import { SetupChecklist } from './SetupChecklist';
 
@@ -42,21 +43,20 @@ export function ProjectsScreen(): ReactNode {
     label: t('projects.projectEditor.newTitle'),
     onPress: () => navigation.navigate('ProjectEditor', {}),
   };
-  const checklist = query.data && (
-    <SetupChecklist completedSteps={query.data.completedSteps} projectId={activeProjects[0]?.id} />
-  );
   const isEmpty = visibleProjects.length === 0;
-  const emptyKind = projects.length === 0 ? 'empty' : 'noActive';
-  const emptyState = (
-    <View className="grow gap-3">
+
+  function renderEmptyState(): ReactElement | null {
+    if (projects.length === 0) return null;
+    if (!isEmpty) return <EmptyListText text={t('common.noMatches')} />;
+    return (
       <EmptyState
         icon={FolderPlus}
-        title={t(`projects.list.${emptyKind}Title`)}
-        message={t(`projects.list.${emptyKind}Message`)}
+        title={t('projects.list.noActiveTitle')}
+        message={t('projects.list.noActiveMessage')}
       />
-      {checklist}
-    </View>
-  );
+    );
+  }
+
   return (
     <ListScreen
       header={
@@ -65,7 +65,7 @@ export function ProjectsScreen(): ReactNode {
           subtitle={query.data?.organizationName}
           action={
             <IconButton
-              icon={FlaskConical}
+              icon={BookOpenText}
               label={t('projects.catalog.title')}
               onPress={() => navigation.navigate('Catalog')}
             />
@@ -76,12 +76,18 @@ export function ProjectsScreen(): ReactNode {
       query={{ ...query, data: query.data ?? undefined }}
       items={query.data ? matches : undefined}
       renderItem={(project) => <ProjectCard project={project} />}
-      emptyState={isEmpty ? emptyState : <EmptyListText text={t('common.noMatches')} />}
+      emptyState={renderEmptyState()}
       floatingButton={!isEmpty && <AddButton {...newProjectProps} />}
-      footer={query.data && isEmpty && <Button {...newProjectProps} isWide />}
+      footer={query.data && isEmpty && <Button {...newProjectProps} icon={Plus} isWide />}
       onRefresh={sync.syncNow}
     >
-      {!isEmpty && checklist}
+      {query.data && projects.length === 0 && <FirstProjectIntro />}
+      {query.data && (
+        <SetupChecklist
+          completedSteps={query.data.completedSteps}
+          projectId={activeProjects[0]?.id}
+        />
+      )}
       {projects.length > 1 && (
         <SearchField label={t('projects.list.search')} onSearch={setSearchText} />
       )}

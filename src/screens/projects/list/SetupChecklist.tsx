@@ -29,14 +29,14 @@ export function SetupChecklist({ completedSteps, projectId }: SetupChecklistProp
 
   const steps = SETUP_STEPS.filter((step) => step !== 'team' || role === 'owner');
   const doneFlags = steps.map((step) => completedSteps.includes(step));
-  // A skipped step, such as an invitation that is not accepted yet, does not block later ones.
+  // A skipped step, such as the team of an owner who works alone, does not block later ones.
   const nextIndex = doneFlags.lastIndexOf(true) + 1;
 
   function openStep(step: SetupStep): void {
     if (step === 'lab') navigation.navigate('LabEditor', {});
     else if (step === 'team') navigation.navigate('Invite');
     else if (step === 'project' || !projectId) navigation.navigate('ProjectEditor', {});
-    else if (step === 'locations') navigation.navigate('Project', { projectId });
+    else if (!completedSteps.includes('locations')) navigation.navigate('Project', { projectId });
     else navigation.navigate('EventEditor', { projectId });
   }
 

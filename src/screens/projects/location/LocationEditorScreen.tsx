@@ -13,15 +13,15 @@ import { FallbackScreen } from '../../../components/navigation/FallbackScreen';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import type { ScreenProps } from '../../../components/navigation/types';
+import { useEditor } from '../../../components/navigation/useEditor';
 import { findSite, type Site } from '../../../database/projects';
+import { saveChangedFields } from '../../../domain/changedFields';
 import { formatLocationInput, locationSchema } from '../../../domain/planning/formSchemas';
 import { deriveShortCode } from '../../../domain/planning/shortCodes';
 import type { Location } from '../../../domain/records';
 import { useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
 import { DeleteButton } from '../shared/DeleteButton';
-import { saveChangedFields } from '../shared/saveChangedFields';
-import { useEditor } from '../shared/useEditor';
 import { PositionFields } from './PositionFields';
 import { WellFields } from './WellFields';
 

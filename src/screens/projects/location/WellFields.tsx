@@ -3,6 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormNumberField } from '../../../components/fields/FormFields';
+import { AppText } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import type { LocationInput } from '../../../domain/planning/formSchemas';
 import type { Project } from '../../../domain/records';
@@ -25,6 +26,9 @@ export function WellFields({ lengthUnit }: Pick<Project, 'lengthUnit'>): ReactNo
   return (
     <>
       <SectionTitle title={t('projects.locationEditor.well')} />
+      <AppText variant="detail" color="muted" className="-mt-2">
+        {t('projects.locationEditor.wellHint')}
+      </AppText>
       <FormNumberField
         control={control}
         name="casingElevation"

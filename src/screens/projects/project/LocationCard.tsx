@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Disc } from '../../../components/cards/Disc';
 import { RowCard } from '../../../components/cards/Row';
-import { AppText } from '../../../components/text/AppText';
-import { formatCoordinates, getCoordinates } from '../../../domain/position';
+import { getCoordinates } from '../../../domain/position';
 import type { Location } from '../../../domain/records';
+import { CoordinatesLine } from '../shared/CoordinatesLine';
 
 export function LocationCard({
   location,
@@ -27,9 +27,7 @@ export function LocationCard({
       }
       onPress={onPress}
     >
-      <AppText variant="caption" color={coordinates ? 'muted' : 'warning'}>
-        {coordinates ? formatCoordinates(coordinates) : t('projects.project.noPosition')}
-      </AppText>
+      <CoordinatesLine location={location} />
     </RowCard>
   );
 }

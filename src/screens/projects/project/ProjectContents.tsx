@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/buttons/Button';
+import { EmptyListText } from '../../../components/feedback/EmptyListText';
 import { Notice } from '../../../components/feedback/Notice';
 import { PillToggle } from '../../../components/fields/PillToggle';
 import { SearchField } from '../../../components/fields/SearchField';
@@ -17,7 +18,6 @@ import type { Location, SamplingEvent } from '../../../domain/records';
 import { matchesSearch } from '../../../domain/text';
 import { useWorkspace } from '../../../store/hooks';
 import type { QueryResult } from '../../../store/useQuery';
-import { EmptyListText } from '../shared/EmptyListText';
 import { EventCard } from './EventCard';
 import { LocationCard } from './LocationCard';
 import { ProjectTiles } from './ProjectTiles';

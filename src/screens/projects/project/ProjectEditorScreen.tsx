@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,26 +6,24 @@ import { useTranslation } from 'react-i18next';
 import { createProject } from '../../../commands/projects/createProject';
 import { updateProject } from '../../../commands/projects/updateProject';
 import { Button } from '../../../components/buttons/Button';
-import { ChoiceField } from '../../../components/fields/ChoiceField';
-import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { FormTextField } from '../../../components/fields/FormFields';
+import { LengthUnitField } from '../../../components/fields/LengthUnitField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { FallbackScreen } from '../../../components/navigation/FallbackScreen';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import type { ScreenProps } from '../../../components/navigation/types';
 import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
+import { useEditor } from '../../../components/navigation/useEditor';
 import { findProjectEditorData } from '../../../database/projects';
+import { saveChangedFields } from '../../../domain/changedFields';
 import { projectSchema } from '../../../domain/planning/formSchemas';
 import { getCanonicalTimeZone, listTimeZoneOptions } from '../../../domain/planning/timeZones';
 import type { Lab, Project } from '../../../domain/records';
 import { getDeviceTimeZone } from '../../../domain/times';
 import { useWorkspace } from '../../../store/hooks';
 import { useDatabaseQuery } from '../../../store/useQuery';
-import { saveChangedFields } from '../shared/saveChangedFields';
-import { useEditor } from '../shared/useEditor';
-
-const LENGTH_UNITS = ['ft', 'm'] as const;
+import { getDefaultLabId, LabField } from '../../team/LabField';
 
 function ProjectForm({ project, labs }: { project: Project | null; labs: Lab[] }): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +46,7 @@ function ProjectForm({ project, labs }: { project: Project | null; labs: Lab[] }
   const lab = useController({ control, name: 'labId' }).field;
   const timeZone = useController({ control, name: 'timeZone' }).field;
   const lengthUnit = useController({ control, name: 'lengthUnit' }).field;
-  const labId = lab.value ?? (labs.length === 1 ? labs[0]!.id : null);
+  const labId = lab.value ?? getDefaultLabId(labs);
 
   const editor = useEditor(form, {
     async saveValues(formValues) {
@@ -95,23 +92,12 @@ function ProjectForm({ project, labs }: { project: Project | null; labs: Lab[] }
         autoCapitalize="words"
         isOptional
       />
-      {labs.length > 0 ? (
-        <SelectField
-          label={t('projects.projectEditor.lab')}
-          options={labs.map(({ id, name }) => ({ value: id, label: name }))}
-          value={labId}
-          onChange={lab.onChange}
-        />
-      ) : (
-        <FieldFrame label={t('projects.projectEditor.lab')}>
-          <Button
-            variant="secondary"
-            icon={Plus}
-            label={t('projects.projectEditor.addLab')}
-            onPress={() => navigation.navigate('LabEditor', {})}
-          />
-        </FieldFrame>
-      )}
+      <LabField
+        label={t('projects.projectEditor.lab')}
+        labs={labs}
+        value={labId}
+        onChange={lab.onChange}
+      />
       <FormTextField
         control={control}
         name="poNumber"
@@ -126,13 +112,9 @@ function ProjectForm({ project, labs }: { project: Project | null; labs: Lab[] }
         value={timeZone.value}
         onChange={timeZone.onChange}
       />
-      <ChoiceField
+      <LengthUnitField
         label={t('projects.projectEditor.lengthUnit')}
         hint={original ? t('projects.projectEditor.lengthUnitHint') : undefined}
-        options={LENGTH_UNITS.map((value) => ({
-          value,
-          label: t(`projects.projectEditor.lengthUnits.${value}`),
-        }))}
         value={lengthUnit.value}
         onChange={lengthUnit.onChange}
       />

@@ -1,9 +1,10 @@
 import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { useAppNavigation } from '../../../components/navigation/useAppNavigation';
-import { useDiscardGuard } from '../../../components/navigation/useDiscardGuard';
-import { type AsyncAction, useAsyncAction } from '../../../store/useAsyncAction';
+import { useServices } from '../../store/hooks';
+import { type AsyncAction, useAsyncAction } from '../../store/useAsyncAction';
+import { useAppNavigation } from './useAppNavigation';
+import { useDiscardGuard } from './useDiscardGuard';
 
 interface EditorOptions<Output, Arguments extends unknown[], Result> {
   /** True when state outside the form has unsaved edits. */
@@ -25,6 +26,7 @@ export function useEditor<Input extends FieldValues, Output, Arguments extends u
   }: EditorOptions<Output, Arguments, Result>,
 ): { save: AsyncAction<Arguments> } & ReturnType<typeof useDiscardGuard> {
   const navigation = useAppNavigation();
+  const { haptics } = useServices();
   const guard = useDiscardGuard(form.formState.isDirty || hasOtherEdits);
   // The screen still receives taps during its exit transition.
   const isSaved = useRef(false);
@@ -33,6 +35,7 @@ export function useEditor<Input extends FieldValues, Output, Arguments extends u
     await form.handleSubmit(async (values) => {
       const result = await saveValues(values, ...saveArguments);
       isSaved.current = true;
+      haptics.signalSuccess();
       guard.allowLeaving();
       if (leaveEditor) leaveEditor(result);
       else navigation.goBack();

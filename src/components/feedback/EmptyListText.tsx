@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '../../../components/text/AppText';
+import { AppText } from '../text/AppText';
 
 export function EmptyListText({ text }: { text: string }): ReactNode {
   return (
