@@ -3,10 +3,15 @@ import { finishEvent } from '../../src/commands/fieldwork/finishEvent';
 import { deleteLocation } from '../../src/commands/locations/deleteLocation';
 import { getRecord, listRecords } from '../../src/database/records';
 import { startFieldDay } from '../support/collection';
-import { createCustodyTeam, createSealedCooler, transferCooler } from '../support/custody';
+import {
+  createCustodyTeam,
+  createSealedCooler,
+  receiveAtLab,
+  transferCooler,
+} from '../support/custody';
 import { dropNextReply } from '../support/dropNextReply';
 import { createOrganization } from '../support/organization';
-import { type Phone, syncPhones } from '../support/phone';
+import { type Phone, signInPhone, syncPhones } from '../support/phone';
 import { takePhoto } from '../support/photos';
 import { PROJECT_VALUES } from '../support/plan';
 import { waitUntil } from '../support/waitUntil';
@@ -38,6 +43,16 @@ test('a deferred item keeps its effect on the phone when it is sent again after 
   expect((await getRecord(owner.database, 'coolers', seal.coolerId)).custodianId).toBe(
     owner.userId,
   );
+});
+
+test('a first pull removes a synced record that the user may no longer see', async () => {
+  const { tech, courier, receiver, samples } = await createCustodyTeam({ wellCount: 1 });
+  const newPhone = await signInPhone(courier.getSession().account);
+  const seal = await createSealedCooler(tech, samples);
+  await transferCooler(tech, newPhone, seal);
+  await receiveAtLab(receiver, seal);
+  await syncPhones(tech, receiver, newPhone);
+  expect(await listRecords(newPhone.database, 'coolers')).toEqual([]);
 });
 
 test('a phone clock that jumps a year ahead deletes no retained item or photo', async () => {

@@ -9,6 +9,8 @@ type SendRequest = () => Promise<Response>;
 type NetworkFault = (sendRequest: SendRequest, world: World, device: Device) => Promise<Response>;
 
 const DAY_MS = 86_400_000;
+const PUSH_FAULT_PROBABILITY = 0.7;
+const OTHER_FAULT_PROBABILITY = 0.3;
 
 const NETWORK_FAULTS: Record<string, NetworkFault> = {
   'dropped request': () => Promise.reject(new TypeError('Network request failed')),
@@ -35,8 +37,8 @@ const NETWORK_FAULTS: Record<string, NetworkFault> = {
   },
 };
 
-/** Each request meets a fault with `faultProbability`. A 5xx of the real server fails the seed. */
-export async function syncDevice(world: World, device: Device, faultProbability = 0) {
+/** A 5xx of the real server fails the seed. */
+export async function syncDevice(world: World, device: Device, hasFaults = true) {
   const { services, sync } = device.phone;
   const statuses: number[] = [];
   services.network.setInterceptor((request) => {
@@ -46,7 +48,9 @@ export async function syncDevice(world: World, device: Device, faultProbability 
       statuses.push(response.status);
       return response;
     }
-    if (!world.random.drawBoolean(faultProbability)) return sendRequest();
+    const probability =
+      request.method === 'POST' ? PUSH_FAULT_PROBABILITY : OTHER_FAULT_PROBABILITY;
+    if (!hasFaults || !world.random.drawBoolean(probability)) return sendRequest();
     const [name, injectFault] = pickRequiredItem(world, Object.entries(NETWORK_FAULTS));
     logEvent(world, device, `fault: ${name}`);
     return injectFault(sendRequest, world, device);

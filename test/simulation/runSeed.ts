@@ -9,11 +9,9 @@ import { type Device, pickRequiredItem, type World } from './world';
 type Step = (world: World, device: Device) => unknown;
 
 const STEP_COUNT = 50;
-const FAULT_PROBABILITY = 0.35;
 
 async function syncIfOnline(world: World, device: Device) {
-  if (world.stepIndex >= device.reconnectStepIndex)
-    await syncDevice(world, device, FAULT_PROBABILITY);
+  if (world.stepIndex >= device.reconnectStepIndex) await syncDevice(world, device);
 }
 
 const WEIGHTED_STEPS: [number, Step][] = [
@@ -26,25 +24,25 @@ const WEIGHTED_STEPS: [number, Step][] = [
   [2, setWrongClock],
 ];
 
-/** The first round delivers every item, and the second delivers the result to every phone. */
-async function syncEveryone(world: World) {
+async function syncPendingDevices(world: World, hasFaults: boolean) {
   for (const device of world.random.shuffleItems(world.devices)) {
-    if (device.phone.sync.getStatus().pendingCount > 0) await syncDevice(world, device);
+    if (device.phone.sync.getStatus().pendingCount > 0) await syncDevice(world, device, hasFaults);
   }
-  for (const sendRequest of world.delayedRequests) await sendRequest();
-  await syncPhones(...world.devices.map(({ phone }) => phone));
 }
 
 export async function runSeed(world: World, server: ServerAddresses) {
   const manager = world.devices[0]!;
   await attemptAction(world, manager, createInitialPlan);
-  for (const device of world.devices.slice(0, 3)) await syncDevice(world, device);
+  for (const device of world.devices.slice(0, 3)) await syncDevice(world, device, false);
   while (++world.stepIndex <= STEP_COUNT) {
     const [, runStep] = world.random.shuffleItems(WEIGHTED_STEPS, ([weight]) => weight)[0]!;
     await runStep(world, pickRequiredItem(world, world.devices));
   }
+  await syncPendingDevices(world, true);
   // The checks read the server through the manager's pull, which omits an archived project.
   await attemptAction(world, manager, (phone) => setProjectArchived(phone, world, false));
-  await syncEveryone(world);
+  await syncPendingDevices(world, false);
+  for (const sendRequest of world.delayedRequests) await sendRequest();
+  await syncPhones(...world.devices.map(({ phone }) => phone));
   await checkInvariants(world, server);
 }
