@@ -93,14 +93,11 @@ export function settleRefusedItem(executor: SqlExecutor, itemId: string): Promis
  * Call it with the last page of a pull. The versions then include the effect of each synced item,
  * also where the server changed fewer records than the phone did.
  */
-export async function settleSyncedItems(executor: SqlExecutor): Promise<void> {
-  const condition = "(SELECT state FROM outbox WHERE outbox.id = lastItemId) = 'synced'";
-  // A pull from zero has no tombstones: it omits the records that the user may no longer see.
-  await executor.runStatement(
-    `UPDATE serverVersions SET data = ? WHERE data IS NULL AND ${condition}`,
-    [TOMBSTONE],
+export function settleSyncedItems(executor: SqlExecutor): Promise<void> {
+  return applyServerVersions(
+    executor,
+    "(SELECT state FROM outbox WHERE outbox.id = lastItemId) = 'synced'",
   );
-  await applyServerVersions(executor, condition);
 }
 
 /** The phone's records stand until the server applies the items and a pull delivers the result. */

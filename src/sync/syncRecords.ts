@@ -1,4 +1,4 @@
-import { lastSyncTimeSetting } from '../database/syncState';
+import { lastSyncTimeSetting, pullPositionSetting } from '../database/syncState';
 import { getErrorCode } from '../domain/AppError';
 import { pullPage } from './pull';
 import { pushOutbox } from './push';
@@ -6,6 +6,9 @@ import { deleteExpiredItems, prepareForNewEpoch } from './restoredServer';
 import type { SyncContext } from './SyncContext';
 
 async function exchangeRecords(context: SyncContext): Promise<void> {
+  // A pull from zero has no tombstones. Starting it before the push leaves the pushed records to
+  // the change log, which also removes those that the user may no longer see.
+  if ((await pullPositionSetting.readValue(context.database)) === null) await pullPage(context);
   // Pushing before each page keeps new work from waiting behind a long pull.
   do {
     await pushOutbox(context);
