@@ -11,6 +11,7 @@ from django.db import transaction
 from django.db.models import Model
 
 from changes.services import record_changes
+from common.bulk_insert import copy_records
 from common.errors import ForbiddenError
 
 ModelT = TypeVar("ModelT", bound=Model)
@@ -102,7 +103,7 @@ class UnitOfWork:
         for record in self._inserts:
             inserts_by_model[type(record)].append(record)
         for model, records in inserts_by_model.items():
-            model._default_manager.bulk_create(records)
+            copy_records(model, records)
         for (model, values), updates in groupby(self._updates, get_model_and_new_values):
             record_ids = [record.pk for record, _ in updates]
             model._default_manager.filter(pk__in=record_ids).update(**values)

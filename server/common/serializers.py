@@ -3,7 +3,7 @@
 They have no docstrings, which the OpenAPI file would repeat for every subclass.
 """
 
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any, ClassVar
 
 from django.db import models
@@ -16,6 +16,8 @@ Fields = dict[str, "serializers.Field[Any, Any, Any, Any]"]
 
 
 class UtcDateTimeField(serializers.DateTimeField):
+    timezone = UTC
+
     def to_internal_value(self, value: datetime | str) -> datetime:
         time = super().to_internal_value(value)
         if not MIN_YEAR <= time.year <= MAX_YEAR:

@@ -1,3 +1,5 @@
+import orjson
+from django.http import HttpResponse
 from django.utils import timezone
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema
 from rest_framework.request import Request
@@ -45,10 +47,10 @@ class PullView(APIView):
         parameters=[PullQuerySerializer],
         responses={200: PullReplySerializer, "4XX": ErrorSerializer},
     )
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> HttpResponse:
         device = get_request_device(request)
         query = validate_input(PullQuerySerializer, request.query_params)
         reconcile_organization(get_org_id(device.user))
         reply = pull_page(device, query["database_id"], query.get("since"))
         Device.objects.filter(id=device.id).update(last_sync_at=timezone.now())
-        return Response(reply)
+        return HttpResponse(orjson.dumps(reply), "application/json")

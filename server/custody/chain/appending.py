@@ -77,7 +77,7 @@ def append_event(
     work: UnitOfWork, author: User, subject: Sample | Cooler, data: ActionData
 ) -> CustodyEvent:
     """Raises MissingRecordError when `prevEventId` has not arrived, which defers the item."""
-    event = CustodyEvent(**data)
+    event = work.insert_record(CustodyEvent, project_id=subject.project_id, **data)
     subject_type = SubjectType.SAMPLE if isinstance(subject, Sample) else SubjectType.COOLER
     if (event.subject_type, event.subject_id) != (subject_type, subject.id):
         raise InvalidError(f"The subject of event {event.id} is not {subject_type} {subject.id}.")
@@ -87,7 +87,7 @@ def append_event(
     if not has_valid_hash(event):
         raise BrokenChainError(f"hash of event {event.id} does not match its fields.")
     check_link(work, event)
-    return work.insert_record(CustodyEvent, project_id=subject.project_id, **data)
+    return event
 
 
 def append_collected_event(

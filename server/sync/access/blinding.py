@@ -1,6 +1,5 @@
 """Withholds from a lab whatever ties a blind duplicate to its source."""
 
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from common.times import format_utc_time
@@ -14,12 +13,12 @@ NO_POSITION = {"lat": None, "lon": None, "accuracyM": None}
 NO_SOURCE = {"locationId": None, "depthTop": None, "depthBottom": None}
 
 
-def map_blind_sample_times(sample_ids: list[UUID]) -> dict[UUID, str]:
+def map_blind_sample_times(sample_ids: list[str]) -> dict[str, str]:
     """Maps each blind duplicate among `sample_ids` to the time that a lab is told."""
     samples = Sample.objects.filter(id__in=sample_ids, sample_set__qc_type=QcType.FIELD_DUPLICATE)
     rows = samples.values_list("id", "collected_at", "project__time_zone")
     return {
-        key: format_utc_time(get_blind_time(collected_at, ZoneInfo(zone)))
+        str(key): format_utc_time(get_blind_time(collected_at, ZoneInfo(zone)))
         for key, collected_at, zone in rows
     }
 

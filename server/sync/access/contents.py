@@ -4,7 +4,7 @@ from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Model, Q, QuerySet
+from django.db.models import Exists, Model, OuterRef, Q, QuerySet
 
 from accounts.models import Lab, Organization, Role, User
 from custody.models import Cooler, CustodyEvent, Seal, SubjectType, TransferOffer
@@ -63,8 +63,13 @@ def filter_assigned_project(project_ids: TargetIds) -> Filters:
     }
 
 
+def match_samples(column: str, samples: QuerySet[Sample]) -> Q:
+    """Under an OR, PostgreSQL probes an index for EXISTS, but reads all of `samples` for IN."""
+    return Q(Exists(samples.filter(id=OuterRef(column))))
+
+
 def filter_sample_chains(samples: QuerySet[Sample]) -> Filters:
-    return {CustodyEvent: Q(subject_type=SubjectType.SAMPLE, subject_id__in=samples.values("id"))}
+    return {CustodyEvent: Q(subject_type=SubjectType.SAMPLE) & match_samples("subject_id", samples)}
 
 
 def filter_assigned_event(event_ids: TargetIds) -> Filters:
@@ -73,7 +78,7 @@ def filter_assigned_event(event_ids: TargetIds) -> Filters:
         SamplingEvent: Q(id__in=event_ids),
         **dict.fromkeys(EVENT_CHILD_MODELS, Q(event__in=event_ids)),
         **filter_sample_chains(samples),
-        LabelPrint: Q(sample__in=samples),
+        LabelPrint: match_samples("sample", samples),
     }
 
 
@@ -97,7 +102,7 @@ def filter_samples_with_parents(samples: QuerySet[Sample]) -> Filters:
 
 def filter_sample_set(set_ids: TargetIds) -> Filters:
     samples = Sample.objects.filter(sample_set__in=set_ids)
-    return {**filter_samples_with_parents(samples), LabelPrint: Q(sample__in=samples)}
+    return {**filter_samples_with_parents(samples), LabelPrint: match_samples("sample", samples)}
 
 
 def filter_cooler(cooler_ids: TargetIds | QuerySet[Cooler, Any]) -> Filters:

@@ -37,7 +37,7 @@ def redact_lab_rows(user: User, rows_by_table: dict[str, list[Row]]) -> None:
         for row in rows:
             row.update(LAB_OVERRIDES.get(table_name, {}))
     for cooler in rows_by_table.get("coolers", []):
-        if cooler["status"] == CoolerStatus.OPEN or cooler["labId"] != user.lab_id:
+        if cooler["status"] == CoolerStatus.OPEN or cooler["labId"] != str(user.lab_id):
             cooler.update(NO_CONTENTS)
     for event in rows_by_table.get("custodyEvents", []):
         if event["details"].get("labId") not in (None, str(user.lab_id)):

@@ -5,6 +5,8 @@ from collections.abc import Collection
 from functools import cached_property
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from accounts.models import User
 from accounts.permissions import get_org_id
 from changes.models import Change
@@ -24,7 +26,7 @@ class Page:
     def __init__(self, user: User) -> None:
         self.user = user
         self.rows: dict[str, list[Row]] = defaultdict(list)
-        self.tombstones: dict[str, list[UUID]] = defaultdict(list)
+        self.tombstones: dict[str, list[str]] = defaultdict(list)
         self.remaining_capacity = PAGE_SIZE
 
     @cached_property
@@ -36,7 +38,7 @@ class Page:
         if not ids:
             return
         rows = table.read_rows(self.visibility.select_rows(table.model).filter(id__in=ids))
-        hidden_ids = set(held_ids) - {row["id"] for row in rows}
+        hidden_ids = set(map(str, held_ids)) - {row["id"] for row in rows}
         if rows:
             self.rows[table.name] += rows
         if hidden_ids:
@@ -69,15 +71,21 @@ def add_grant_rows(page: Page, cursor: Cursor) -> bool:
     return True
 
 
-def add_changes(page: Page, changes: list[Change], cursor: Cursor) -> None:
-    """Adds the leading `changes` that fit in `page`."""
+def find_last_change_id(log: QuerySet[Change], capacity: int) -> int | None:
+    """Returns the id of the entry that fills `capacity`, without loading any record ids."""
+    last_id = None
+    for change_id, id_count in log.values_list("id", "record_ids__len")[:CHANGES_PER_QUERY]:
+        last_id, capacity = change_id, capacity - id_count
+        if capacity <= 0:
+            break
+    return last_id
+
+
+def add_changes(page: Page, changes: QuerySet[Change]) -> None:
     ids: dict[Table, set[UUID]] = defaultdict(set)
     # A phone holds the rows that it wrote, even those that its user may no longer see.
     own_ids: dict[Table, set[UUID]] = defaultdict(set)
     for change in changes:
-        if sum(map(len, ids.values())) >= page.remaining_capacity:
-            break
-        cursor.last_key = change.id
         if table := TABLE_BY_MODEL_LABEL.get(change.model_label):
             ids[table].update(change.record_ids)
             if change.author_id == page.user.id:
@@ -93,10 +101,13 @@ def add_logged_rows(page: Page, cursor: Cursor) -> bool:
         revision__gt=cursor.revision,
         revision__lte=cursor.target_revision,
     ).order_by("revision", "id")
-    while changes := list(log.filter(id__gt=cursor.last_key)[:CHANGES_PER_QUERY]):
+    while last_id := find_last_change_id(
+        log.filter(id__gt=cursor.last_key), page.remaining_capacity
+    ):
         if page.remaining_capacity <= 0:
             return False
-        add_changes(page, changes, cursor)
+        add_changes(page, log.filter(id__gt=cursor.last_key, id__lte=last_id))
+        cursor.last_key = last_id
     return True
 
 

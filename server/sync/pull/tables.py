@@ -4,12 +4,15 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import Any
 
+import orjson
+from django.core.exceptions import EmptyResultSet
+from django.db import connection
 from django.db.models import Model, QuerySet
-from rest_framework.serializers import ListSerializer
+from rest_framework.serializers import Field, ListSerializer
 
 from accounts.records import LabSerializer, OrganizationSerializer, UserSerializer
 from common.serializers import Fields, RecordSerializer, UtcDateTimeField
-from common.times import format_utc_time
+from common.times import build_utc_time_sql
 from custody.records import CoolerSerializer, CustodyEventSerializer, TransferOfferSerializer
 from fieldwork.records.observations import PhotoSerializer, ReadingSerializer
 from fieldwork.records.samples import (
@@ -30,6 +33,11 @@ from reviews.serializers import ReviewItemSerializer
 Row = dict[str, Any]
 
 
+def build_column(field: "Field[Any, Any, Any, Any]") -> str:
+    column = f'"{field.source}"'
+    return build_utc_time_sql(column) if isinstance(field, UtcDateTimeField) else column
+
+
 @dataclass(frozen=True)
 class Table:
     name: str
@@ -44,15 +52,23 @@ class Table:
     def fields(self) -> Fields:
         return dict(self.serializer_class().fields)
 
+    def build_json_query(self, row_query: str) -> str:
+        columns = ", ".join(
+            f'{build_column(field)} AS "{name}"' for name, field in self.fields.items()
+        )
+        return f"SELECT json_agg(record)::text FROM (SELECT {columns} FROM ({row_query}) source) record"
+
     def read_rows(self, queryset: QuerySet[Any]) -> list[Row]:
-        """Reads the serializer's columns without building model instances."""
-        columns = [str(field.source) for field in self.fields.values()]
-        rows = [dict(zip(self.fields, row, strict=True)) for row in queryset.values_list(*columns)]
+        """Returns JSON values. PostgreSQL formats ids and times far faster than Python does."""
+        try:
+            query, parameters = queryset.query.sql_with_params()
+        except EmptyResultSet:
+            return []
+        with connection.cursor() as cursor:
+            cursor.execute(self.build_json_query(query), parameters)
+            rows: list[Row] = orjson.loads(cursor.fetchone()[0] or "[]")
         for name, field in self.fields.items():
-            if isinstance(field, UtcDateTimeField):
-                for row in rows:
-                    row[name] = row[name] and format_utc_time(row[name])
-            elif isinstance(field, ListSerializer):
+            if isinstance(field, ListSerializer):
                 for row in rows:
                     row[name] = row[name] and field.to_representation(row[name])
         return rows

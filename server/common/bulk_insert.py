@@ -1,0 +1,19 @@
+from collections.abc import Iterable
+
+from django.db import DEFAULT_DB_ALIAS, connections
+from django.db.models import Model
+
+
+def copy_records(model: type[Model], records: Iterable[Model]) -> None:
+    """Inserts `records`, which must have primary keys, with COPY. It skips quoting each value."""
+    connection = connections[DEFAULT_DB_ALIAS]
+    fields = model._meta.concrete_fields
+    columns = ", ".join(f'"{field.column}"' for field in fields)
+    with (
+        connection.wrap_database_errors,
+        connection.cursor() as cursor,
+        cursor.copy(f"COPY {model._meta.db_table} ({columns}) FROM STDIN") as copy,
+    ):
+        for record in records:
+            values = ((field, field.pre_save(record, add=True)) for field in fields)
+            copy.write_row([field.get_db_prep_save(value, connection) for field, value in values])
