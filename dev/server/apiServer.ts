@@ -13,7 +13,7 @@ interface ApiServerOptions {
   output?: number;
 }
 
-export interface ApiServer {
+interface ApiServer {
   url: string;
   process: ChildProcess;
 }

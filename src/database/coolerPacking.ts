@@ -7,16 +7,28 @@ import { findCoolerOverview } from './coolerLists';
 import { countPrintsByCode } from './labels';
 import { listRecords, listRecordsByKey } from './records';
 
-/** Bounds the search for unpacked bottles. An older bottle can still be scanned or typed. */
+/** These bound the search for unpacked bottles. An older bottle can still be scanned or typed. */
+const MAX_SEARCHED_EVENT_COUNT = 30;
 const MAX_SEARCHED_SET_COUNT = 300;
 
-const UNPACKED_SAMPLES_CLAUSES = `
-  WHERE voidReason = '' AND sampleSetId IN (
-    SELECT id FROM sampleSets WHERE eventId IN (SELECT id FROM samplingEvents WHERE projectId = ?1)
-    ORDER BY data ->> 'date' DESC, rowid DESC LIMIT ${MAX_SEARCHED_SET_COUNT}
-  ) AND id NOT IN (
-    SELECT value FROM coolers, json_each(coolers.data, '$.sampleIds') WHERE projectId = ?1
-  ) ORDER BY code`;
+// A cooler cannot hold a bottle collected after its receipt. The month allows for a wrong clock.
+const UNPACKED_SAMPLES_CLAUSES = `WHERE rowid IN (
+  WITH searchedEvents AS (
+    SELECT id FROM samplingEvents WHERE projectId = ?1
+    AND EXISTS (SELECT 1 FROM sampleSets WHERE eventId = samplingEvents.id)
+    ORDER BY date DESC LIMIT ${MAX_SEARCHED_EVENT_COUNT}
+  ), searchedSets AS (
+    SELECT id, data ->> 'date' AS date FROM sampleSets WHERE eventId IN (
+      SELECT id FROM searchedEvents UNION ALL
+      SELECT id FROM samplingEvents WHERE status IN ('published', 'in_progress') AND +projectId = ?1
+    ) ORDER BY date DESC, rowid DESC LIMIT ${MAX_SEARCHED_SET_COUNT}
+  ), searchedCoolers AS (
+    SELECT data FROM coolers WHERE +projectId = ?1 AND (status IN ('open', 'sealed', 'in_transit')
+      OR status = 'received' AND receivedAt > (SELECT date(min(date), '-1 month') FROM searchedSets))
+  )
+  SELECT rowid FROM samples WHERE voidReason = '' AND sampleSetId IN (SELECT id FROM searchedSets)
+  AND id NOT IN (SELECT value FROM searchedCoolers, json_each(searchedCoolers.data, '$.sampleIds'))
+) ORDER BY +code`;
 
 const PACKABLE_PROJECTS_SQL = `
   SELECT id, data ->> 'name' AS name, data ->> 'labId' AS labId,
@@ -36,7 +48,7 @@ export interface CoolerDetails extends CoolerOverview {
   printCountByCode: Record<string, number>;
 }
 
-export interface PackableProject extends Pick<Project, 'id' | 'name' | 'labId'> {
+interface PackableProject extends Pick<Project, 'id' | 'name' | 'labId'> {
   coolerCount: number;
 }
 

@@ -5,10 +5,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
-export type HoldTimeFields = Pick<
-  Sample,
-  'collectedAt' | 'holdTimeHours' | 'analyses' | 'voidReason'
->;
+type HoldTimeFields = Pick<Sample, 'collectedAt' | 'holdTimeHours' | 'analyses' | 'voidReason'>;
 
 export interface HoldDeadline {
   endsAt: string;

@@ -9,7 +9,7 @@ export interface SyncStatus extends OutboxCounts {
   lastSyncTime: string | null;
 }
 
-export type SyncCondition = 'offline' | 'expired' | 'failed' | 'retrying' | 'syncing';
+type SyncCondition = 'offline' | 'expired' | 'failed' | 'retrying' | 'syncing';
 
 export const INITIAL_SYNC_STATUS: SyncStatus = {
   isOnline: true,

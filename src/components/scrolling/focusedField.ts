@@ -9,7 +9,7 @@ const FIELD_MARGIN = 12;
 /** `top` leaves room under the field, such as for search results. */
 type Alignment = 'nearest' | 'top';
 
-export interface FieldScroller {
+interface FieldScroller {
   setScrollView(scrollView: ScrollView | null): void;
   setScrollOffset(offset: number): void;
   /** Keeps `view` in the viewport until the returned function is called. */

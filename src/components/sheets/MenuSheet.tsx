@@ -9,7 +9,7 @@ import { Disc } from '../cards/Disc';
 import { Row } from '../cards/Row';
 import { Sheet } from './Sheet';
 
-export interface MenuItem {
+interface MenuItem {
   icon: LucideIcon;
   label: string;
   detail?: string;

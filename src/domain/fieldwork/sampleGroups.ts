@@ -10,7 +10,7 @@ export interface SampleRow extends CollectionLine {
 }
 
 /** The rows of one material. They span several sets when they were filled on several days. */
-export interface SampleGroup extends Material {
+interface MaterialGroup extends Material {
   id: string;
   sampleSets: SampleSet[];
   rows: SampleRow[];
@@ -52,7 +52,7 @@ function listRows({ plannedSamples, sampleSets, samples }: LocationRecords): Sam
 }
 
 /** Regular samples come before QC samples. */
-export function groupLocationSamples(records: LocationRecords): SampleGroup[] {
+export function groupLocationSamples(records: LocationRecords): MaterialGroup[] {
   const rows = listRows(records);
   const materials = groupBy<Material, string>([...rows, ...records.sampleSets], getMaterialKey);
   return [...materials]
