@@ -14,7 +14,7 @@ MAX_LOST_RACE_COUNT = 2
 def retry_lost_races(store_item: Callable[[ApiError | None], ResultT]) -> ResultT:
     """Repeats the transaction `store_item` after a deadlock or a constraint violation.
 
-    A repeat sees the winner's rows. If the violation persists, `store_item` gets a refusal to store.
+    A repeat sees the winner's rows. If the violation persists, `store_item` gets a refusal.
     """
     for _ in range(MAX_LOST_RACE_COUNT):
         with suppress(IntegrityError, OperationalError):
