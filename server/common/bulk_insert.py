@@ -5,9 +5,9 @@ from django.db.models import Model
 
 
 def copy_records(model: type[Model], records: Iterable[Model]) -> None:
-    """Inserts `records`, which must have primary keys, with COPY. It skips quoting each value."""
+    """Inserts `records` with COPY, which quotes no values. It reads back no generated key."""
     connection = connections[DEFAULT_DB_ALIAS]
-    fields = model._meta.concrete_fields
+    fields = [field for field in model._meta.concrete_fields if field is not model._meta.auto_field]
     columns = ", ".join(f'"{field.column}"' for field in fields)
     with (
         connection.wrap_database_errors,

@@ -13,16 +13,17 @@ from django.db.models import Model
 from accounts.models import User
 from accounts.permissions import get_org_id
 from changes.unit_of_work import UnitOfWork, open_unit_of_work
+from common.bulk_insert import copy_records
 from common.errors import ApiError
 from reviews.models import ReviewKind
 from reviews.services import flag_for_review
 from sync.models import ItemState, PushedItem
 from sync.push.items import (
     ItemResult,
-    PayloadValidator,
     ValidPayload,
     apply_item,
     encode_payload,
+    validate_payload,
 )
 from sync.push.races import retry_lost_races
 
@@ -62,8 +63,7 @@ def store_batch(
     author: User, items: list[OutboxItem], refusal: ApiError | None = None
 ) -> list[ItemResult]:
     """Stores `items` in one transaction. With `refusal`, each new item is refused with it."""
-    validator = PayloadValidator()
-    payloads = [refusal or validator.validate_payload(item["payload"], author) for item in items]
+    payloads = [refusal or validate_payload(item["payload"], author) for item in items]
     with open_unit_of_work(get_org_id(author), author.id) as work:
         stored_items = PushedItem.objects.select_for_update().filter(
             org_id=work.org_id, item_id__in=[item["id"] for item in items]
@@ -83,7 +83,7 @@ def store_batch(
             results.append(apply_item(work, stored, payload))
             if stored.pk is not None:
                 stored.save()
-        PushedItem.objects.bulk_create(item for item in known_items.values() if item.pk is None)
+        copy_records(PushedItem, [item for item in known_items.values() if item.pk is None])
     return results
 
 

@@ -16,7 +16,7 @@ from common.errors import ApiError
 from reviews.models import ReviewKind
 from reviews.services import flag_for_review
 from sync.models import ItemState, PushedItem
-from sync.push.items import PayloadValidator, apply_item, get_action_name
+from sync.push.items import apply_item, get_action_name, validate_payload
 from sync.push.races import retry_lost_races
 
 logger = logging.getLogger(__name__)
@@ -55,7 +55,7 @@ def retry_item(candidate: PushedItem, refusal: ApiError | None) -> None:
         if item is None:
             return
         payload = json.loads(bytes(item.payload))
-        apply_item(work, item, refusal or PayloadValidator().validate_payload(payload, item.author))
+        apply_item(work, item, refusal or validate_payload(payload, item.author))
         item.save(update_fields=["state", "missing_model_label", "missing_record_id"])
 
 

@@ -1,7 +1,9 @@
 """Validates one pushed payload and applies it."""
 
 import json
+from collections.abc import Callable
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -34,24 +36,25 @@ def encode_payload(payload: object) -> bytes:
     return json.dumps(payload, sort_keys=True, separators=(",", ":")).encode()
 
 
-class PayloadValidator:
-    """Reuses one serializer for each action: building one costs more than running it."""
+@cache
+def get_serializer(
+    serializer_class: Callable[[], serializers.Serializer[Any]],
+) -> serializers.Serializer[Any]:
+    """Building a serializer costs more than running it, and `run_validation` keeps no state."""
+    return serializer_class()
 
-    def __init__(self) -> None:
-        self._envelope_serializer = PayloadEnvelopeSerializer()
-        self._serializers: dict[str, serializers.Serializer[Any]] = {}
 
-    def validate_payload(self, payload: Any, author: User) -> ValidPayload | ApiError:
-        try:
-            name = self._envelope_serializer.run_validation(payload)["action"]
-            action = ACTIONS[name]
-            if author.role not in action.roles:
-                return ForbiddenError(f"Role {author.role} may not push {name}.")
-            if name not in self._serializers:
-                self._serializers[name] = action.serializer_class()
-            return ValidPayload(action, self._serializers[name].run_validation(payload.get("data")))
-        except serializers.ValidationError as error:
-            return convert_validation_error(error, "payload")
+def validate_payload(payload: Any, author: User) -> ValidPayload | ApiError:
+    try:
+        name = get_serializer(PayloadEnvelopeSerializer).run_validation(payload)["action"]
+        action = ACTIONS[name]
+        if author.role not in action.roles:
+            return ForbiddenError(f"Role {author.role} may not push {name}.")
+        return ValidPayload(
+            action, get_serializer(action.serializer_class).run_validation(payload.get("data"))
+        )
+    except serializers.ValidationError as error:
+        return convert_validation_error(error, "payload")
 
 
 def get_action_name(item: PushedItem) -> str | None:
