@@ -17,7 +17,7 @@ import {
 import { createDepotSite, planGroundwaterRound, planSoilInvestigation } from './plans';
 import { createDemoTeam, type DemoTeam } from './team';
 
-const PREVIOUS_ROUND_DAY_OFFSET = -93;
+const PREVIOUS_ROUND_DAY_OFFSET = -95;
 const CANOPY_ACCURACY_M = 78;
 
 async function recordPreviousQuarter(round: FieldRound): Promise<void> {
@@ -51,6 +51,7 @@ async function recordFirstDay(round: FieldRound): Promise<void> {
 async function recordSecondDay(round: FieldRound): Promise<void> {
   const { team } = round;
   team.setTime(getShiftStart(-1));
+  team.advanceMinutes(360);
   const samples = [
     ...(await collectTripBlank(round, 'unplanned')),
     ...(await sampleWell(round, 3)),
@@ -62,7 +63,6 @@ async function recordSecondDay(round: FieldRound): Promise<void> {
   team.advanceMinutes(20);
   await recordVisit(round, 4, { outcome: 'not_sampled', outcomeReason: 'Dry' });
   samples.push(...(await sampleWell(round, 5, CANOPY_ACCURACY_M)));
-  team.advanceMinutes(300);
   await handToCourier(team, await packAndSeal(team, 'Cooler 3', samples));
 }
 

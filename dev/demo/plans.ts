@@ -80,7 +80,7 @@ export function planGroundwaterRound(
   const date = getSiteDate(firstDayOffset);
   return planEvent(pm, [tech], site, {
     event: {
-      name: `${formatCalendarDate(date, 'MMMM')} groundwater`,
+      name: `${formatCalendarDate(date, 'QQQ')} groundwater`,
       date,
       endDate: getSiteDate(lastDayOffset),
       turnaroundDays: 10,
