@@ -19,20 +19,36 @@ export interface AgendaEntry {
   deadline: HoldDeadline | null;
 }
 
-const ASSIGNED_CLAUSES = `WHERE status != 'draft' AND NOT data ->> 'isDeleted'
-  AND ? IN (SELECT value FROM json_each(data, '$.assigneeIds')) ORDER BY date, data ->> 'name'`;
+export const PAST_EVENT_PAGE_SIZE = 10;
 
-/** Returns the events assigned to `userId`, earliest first. `time` is the phone's, in ISO form. */
+const IS_ASSIGNED = `NOT data ->> 'isDeleted'
+  AND ? IN (SELECT value FROM json_each(data, '$.assigneeIds'))`;
+
+const OPEN_CLAUSES = `WHERE status IN ('published', 'in_progress') AND ${IS_ASSIGNED}
+  ORDER BY date, data ->> 'name'`;
+
+// With `+status`, SQLite reads the index on project and date, and stops at the limit.
+const PAST_CLAUSES = `WHERE projectId IN (SELECT id FROM projects WHERE NOT data ->> 'archived')
+  AND +status IN ('completed', 'cancelled') AND ${IS_ASSIGNED} ORDER BY date DESC LIMIT ?`;
+
+/**
+ * Returns the open events of `userId`, earliest first, then up to `pastLimit` past ones, latest
+ * first. `time` is the phone's, in ISO form.
+ */
 export async function loadAgenda(
   executor: SqlExecutor,
   userId: string,
   time: string,
+  pastLimit: number,
 ): Promise<AgendaEntry[]> {
   const projects = await listRecords(executor, 'projects', "WHERE NOT data ->> 'archived'");
   const projectsById = indexById(projects);
   const timeZones = [...new Set(projects.map((project) => project.timeZone))];
   const datesByZone = new Map(timeZones.map((zone) => [zone, getCalendarDate(time, zone)]));
-  const events = await listRecords(executor, 'samplingEvents', ASSIGNED_CLAUSES, [userId]);
+  const events = [
+    ...(await listRecords(executor, 'samplingEvents', OPEN_CLAUSES, [userId])),
+    ...(await listRecords(executor, 'samplingEvents', PAST_CLAUSES, [userId, pastLimit])),
+  ];
   const entries = events.flatMap((event) => {
     const project = projectsById.get(event.projectId);
     if (!project) return [];

@@ -11,6 +11,7 @@ import { pullPositionSetting } from '../database/syncState';
 import { AppError } from '../domain/AppError';
 import type { Schemas } from '../domain/records';
 import { ApiError, unwrapReply } from '../services/api/apiClient';
+import { buildCompressedRequest } from '../services/api/compression';
 import type { SyncContext } from './SyncContext';
 
 type ItemResult = Schemas['ItemResult'];
@@ -33,13 +34,14 @@ async function sendItems(
     database,
     items.map((item) => item.id),
   );
-  const pendingReply = api.POST('/sync/push', {
-    body: {
+  const pendingReply = api.POST(
+    '/sync/push',
+    buildCompressedRequest({
       deviceTime: services.clock.getTime().toISOString(),
       epoch: (await pullPositionSetting.readValue(database))?.epoch,
       items: items.map(({ id, table, payload }) => ({ id, table, payload })),
-    },
-  });
+    }),
+  );
   // When every item is refused, the results arrive under an error status.
   const refusal = await pendingReply.then(
     (reply) => reply.error,

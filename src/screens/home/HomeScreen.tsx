@@ -1,11 +1,11 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListScreen } from '../../components/navigation/ListScreen';
 import { TabHeader } from '../../components/navigation/TabHeader';
-import { type AgendaEntry, loadAgenda } from '../../database/fieldworkAgenda';
+import { type AgendaEntry, loadAgenda, PAST_EVENT_PAGE_SIZE } from '../../database/fieldworkAgenda';
 import type { AgendaSection } from '../../domain/fieldwork/agenda';
 import { formatInZone, getDeviceTimeZone } from '../../domain/times';
 import { useAccount, useWorkspace } from '../../store/hooks';
@@ -18,7 +18,6 @@ type AgendaItem = AgendaEntry & { id: string; isFirstInSection: boolean };
 
 function listSectionItems(entries: AgendaEntry[], section: AgendaSection): AgendaItem[] {
   const matches = entries.filter((entry) => entry.section === section);
-  if (section === 'past') matches.reverse();
   return matches.map((entry, index) => ({
     ...entry,
     id: entry.event.id,
@@ -36,8 +35,10 @@ export function HomeScreen(): ReactNode {
   const account = useAccount();
   const { sync } = useWorkspace();
   const time = useCurrentTime();
-  const query = useDatabaseQuery(loadAgenda, account.id, time.toISOString());
+  const [pastLimit, setPastLimit] = useState(PAST_EVENT_PAGE_SIZE);
+  const query = useDatabaseQuery(loadAgenda, account.id, time.toISOString(), pastLimit);
   const entries = query.data;
+  const pastCount = entries?.filter(({ section }) => section === 'past').length;
   const sections = ['unfinished', 'upcoming', 'past'] as const;
   return (
     <ListScreen
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactNode {
       }
       query={query}
       onRefresh={sync.syncNow}
+      onEndReached={() => pastCount === pastLimit && setPastLimit(pastLimit + PAST_EVENT_PAGE_SIZE)}
       items={entries && sections.flatMap((section) => listSectionItems(entries, section))}
       renderItem={(item) => <AgendaRow entry={item} showsSection={item.isFirstInSection} />}
       emptyState={
