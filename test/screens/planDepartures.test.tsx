@@ -98,3 +98,13 @@ test('a shipped bottle offers no Void', async () => {
   await app.findByRole('button', { name: 'Correct time' });
   expect(app.queryByRole('button', { name: 'Void bottle' })).toBeNull();
 });
+
+test('long instructions are collapsed until the technician expands them', async () => {
+  const instructions = `${'Gauge every well. '.repeat(20)}Lock the gate.`;
+  const [app] = await renderApps((await startFieldDay({ event: { instructions } })).tech);
+  await app.pressControl('Open Q1 groundwater');
+  await app.findByText('To do (3)');
+  expect(app.queryByText(instructions)).toBeNull();
+  await app.pressControl('Show all instructions');
+  expect(app.getByText(instructions)).toBeVisible();
+});

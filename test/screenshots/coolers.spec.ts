@@ -26,6 +26,7 @@ test('packing and sealing', async ({ openApp }) => {
   }
   await app.saveScreenshot('coolers/scan');
   await app.pressControl('Undo P1-MW9-0900');
+  await app.waitForText('Cooler 1 · 2 bottles');
   await app.scanCode('P7-MW1-0001');
   await app.waitForText('belongs to another project');
   await app.saveScreenshot('coolers/scan-refused');

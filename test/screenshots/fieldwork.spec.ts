@@ -149,7 +149,11 @@ test('long names, denied location and a cancelled event', async ({ openApp }) =>
     project: {
       name: 'Former Northern Consolidated Rail Yard and Bulk Fuel Terminal, Operable Unit 2',
     },
-    event: { name: 'Semiannual groundwater compliance and natural attenuation monitoring' },
+    event: {
+      name: 'Semiannual groundwater compliance and natural attenuation monitoring',
+      instructions:
+        'Sign in at the gatehouse and wear a hard hat inside the fence. Gauge every well before you purge any of them. Sample from the cleanest well to the most contaminated one, and put all purge water in the labeled drums behind the shed.',
+    },
     lines: [
       { ...VOC_LINE, analyses: ['VOCs 8260D', 'Gasoline range organics 8015', '1,4-Dioxane'] },
       METALS_LINE,

@@ -53,6 +53,7 @@ test('intake and receipt', async ({ openApp }) => {
   await submitGoodCondition(app);
   await app.enterPin();
   await app.waitForText('Cooler received');
+  await app.findControl('Chain of custody').waitFor();
   await app.saveScreenshot('lab/received');
   await app.pressControl('Chain of custody');
   await app.waitForText('Hash chain valid');

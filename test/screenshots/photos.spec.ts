@@ -22,6 +22,10 @@ test('photos of a location', async ({ openApp }) => {
   await app.pressControl('Library');
   await app.pressControl('Done');
   await app.findText('Photo saved').waitFor({ state: 'detached' });
+  await app
+    .findControl(/No caption/)
+    .locator('img')
+    .waitFor({ state: 'attached' });
   await app.saveScreenshot('photos/album');
   await app.pressControl(/Cracked well cap/);
   await app.page

@@ -52,9 +52,12 @@ function hasOverlap(box: Box, others: Box[], gap: number): boolean {
   );
 }
 
-/** Positions each name under its pin, or above it, where it overlaps no pin and no other name. */
-function layOutNames(pinBoxes: (Box & { pin: LocatedPin })[]): PinLayout['markers'] {
-  const occupiedBoxes: Box[] = [...pinBoxes];
+/** Positions each name under its pin, or above it, where it overlaps no pin, name or `dotBoxes`. */
+function layOutNames(
+  pinBoxes: (Box & { pin: LocatedPin })[],
+  dotBoxes: Box[],
+): PinLayout['markers'] {
+  const occupiedBoxes: Box[] = [...pinBoxes, ...dotBoxes];
   return pinBoxes.map(({ pin, x, y }) => {
     const width = getNameWidth(pin.name);
     const offset = (PIN_SIZE + NAME_HEIGHT) / 2;
@@ -86,8 +89,9 @@ export function layOutPins(pins: readonly LocatedPin[], viewport: Viewport): Pin
     .map((pin) => ({ pin, point: projectCoordinates(pin) }))
     .filter(({ point }) => containsPoint(viewport, point, DOT_MARGIN));
   const visibleCount = candidates.filter(({ point }) => containsPoint(viewport, point)).length;
+  const isCrowded = visibleCount > MAX_MARKER_COUNT;
   // In a crowded view, a few separated markers leave the dots visible.
-  const gap = visibleCount > MAX_MARKER_COUNT ? CROWDED_MARKER_GAP : -OVERLAP_TOLERANCE;
+  const gap = isCrowded ? CROWDED_MARKER_GAP : -OVERLAP_TOLERANCE;
   const pinBoxes: (Box & { pin: LocatedPin })[] = [];
   const dotsByCell = new Map<string, LocatedPin>();
 
@@ -99,7 +103,10 @@ export function layOutPins(pins: readonly LocatedPin[], viewport: Viewport): Pin
     if (isEligible && !hasOverlap(pinBox, pinBoxes, gap)) pinBoxes.push(pinBox);
     else dotsByCell.set(cell, pin);
   }
-  return { markers: layOutNames(pinBoxes), dots: [...dotsByCell.values()] };
+  const dots = [...dotsByCell.values()];
+  const dotSize = { width: DOT_CELL_SIZE, height: DOT_CELL_SIZE };
+  const dotBoxes = isCrowded ? [] : dots.map((pin) => ({ ...projectCoordinates(pin), ...dotSize }));
+  return { markers: layOutNames(pinBoxes, dotBoxes), dots };
 }
 
 /** Returns the pins within TOUCH_RADIUS of `position`. */

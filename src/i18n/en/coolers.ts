@@ -30,6 +30,7 @@ export const coolers = {
   contents: '{{bottles}} in {{samples}}',
   status: { open: 'Open', sealed: 'Sealed', in_transit: 'In transit', received: 'Received' },
   summary: {
+    from: 'from {{name}}',
     offered: 'waiting for {{name}}',
     open: 'open, with {{name}}',
     received: 'received {{time}}',

@@ -87,8 +87,8 @@ export const custody = {
     cancelConfirm: 'Yes, cancel it',
     cancelMessage: 'The cooler stays in your custody, unless {{name}} has already accepted it.',
     cancelTitle: 'Cancel this hand-over?',
-    carrierDetail: 'Or a driver who has no account',
-    codeSent: 'Enter the code that was emailed to {{name}}.',
+    carrierDetail: 'Or a driver with no account',
+    codeSent: 'Enter the code emailed to {{name}}',
     doneMessage: '{{coolerName}} is no longer in your custody.',
     doneTitle: 'Cooler handed over',
     emailCode: 'Email a code to {{name}}',
@@ -125,7 +125,7 @@ export const custody = {
   scan: {
     codeLabel: 'Bottle or seal code',
     hint: 'Hold the code in the frame',
-    subtitle: 'A label, a seal or a hand-over code',
+    subtitle: 'Label, seal or hand-over',
   },
   scanner: {
     deniedMessage: 'Vialtrail reads labels and seals with the camera. Allow it in settings.',

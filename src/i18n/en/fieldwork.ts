@@ -76,6 +76,7 @@ export const fieldwork = {
     noBottles: 'No bottles planned',
     noneDoneMessage: 'A location moves here once it is sampled or closed.',
     noneDoneTitle: 'Nothing done yet',
+    showInstructions: 'Show all instructions',
     sitePhotos: 'Site photos',
     title: 'Event',
     toDo: 'To do ({{count}})',

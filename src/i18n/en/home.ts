@@ -10,7 +10,7 @@ export const home = {
   handOver: 'Hand over',
   locationProgress_one: '{{resolvedCount}} of {{count}} location',
   locationProgress_other: '{{resolvedCount}} of {{count}} locations',
-  nothingToday: 'You have no event today.',
+  nothingToday: 'You have no open event today.',
   openEvent: 'Open {{name}}',
   section: { past: 'Earlier', today: 'Today', unfinished: 'Not finished', upcoming: 'Coming up' },
   startAt: 'Start at {{name}}',

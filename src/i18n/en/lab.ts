@@ -7,7 +7,7 @@ export const lab = {
   emptyTitle: 'No coolers in transit',
   gapWithoutOffer:
     'No hand-over to your lab has reached this phone. You can receive the cooler now. Its record shows a custody gap until the hand-over syncs.',
-  gapWithoutSeal: 'With no seal scan, the record shows a custody gap.',
+  gapWithoutSeal: 'An unscanned seal leaves a custody gap.',
   ice: 'Ice',
   icePresent: 'Ice present',
   incoming: 'Incoming ({{count}})',

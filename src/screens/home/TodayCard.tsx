@@ -48,8 +48,8 @@ export function TodayCard({
         className="gap-2 active:opacity-60"
       >
         <View>
-          <View className="flex-row items-start gap-2">
-            <AppText variant="title" className="flex-1" numberOfLines={3}>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <AppText variant="title" className="max-w-full" numberOfLines={3}>
               {event.name}
             </AppText>
             {isStarted && <Chip tone="brand" label={t('terms.eventStatus.in_progress')} />}

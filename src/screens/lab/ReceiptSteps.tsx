@@ -12,6 +12,7 @@ import { useDiscardGuard } from '../../components/navigation/useDiscardGuard';
 import { usePositionGate } from '../../components/position/usePositionGate';
 import { receiptSchema } from '../../domain/coolers/receiptForm';
 import type { OfferTicket, ScannedSeal } from '../../domain/custody/qrCodes';
+import { joinDetails } from '../../domain/text';
 import { buildRelinquisherStep, buildSteps } from '../custody/steps/checklistSteps';
 import { CompletionStep } from '../custody/steps/CompletionStep';
 import { PinStep } from '../custody/steps/PinStep';
@@ -20,6 +21,8 @@ import { ConditionFields } from './ConditionFields';
 
 interface ReceiptStepsProps {
   coolerId: string;
+  /** Identifies the cooler while no seal is scanned. */
+  recordedSealCode?: string | null;
   /** Empty when the cooler's contents have not synced. */
   bottleCodes: string[];
   /** The offer to the lab, if this phone knows of one. */
@@ -31,6 +34,7 @@ interface ReceiptStepsProps {
 /** Seal scan, condition, then PIN. */
 export function ReceiptSteps({
   coolerId,
+  recordedSealCode,
   bottleCodes,
   ticket,
   initialSeal,
@@ -61,7 +65,10 @@ export function ReceiptSteps({
     <>
       <Header
         title={t('lab.receiveTitle')}
-        subtitle={name ? t('custody.handOver.from', { name }) : seal?.sealCode}
+        subtitle={joinDetails(
+          seal?.sealCode ?? recordedSealCode,
+          name && t('custody.handOver.from', { name }),
+        )}
         onBack={condition && (() => setCondition(undefined))}
       />
       {guard.dialog}

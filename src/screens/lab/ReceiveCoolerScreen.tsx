@@ -26,6 +26,7 @@ export function ReceiveCoolerScreen({ route }: ScreenProps<'ReceiveCooler'>): Re
   return (
     <ReceiptSteps
       coolerId={coolerId}
+      recordedSealCode={query.data?.cooler.sealCode}
       bottleCodes={query.data?.bottles.map((bottle) => bottle.code) ?? []}
       ticket={ticket ?? syncedTicket}
       initialSeal={seal}

@@ -63,6 +63,8 @@ export function CoolerStatusCard({
 }: CoolerCardProps & { title: string; onPress?(): void }): ReactNode {
   const { t } = useTranslation();
   const { status, sealCode, bottleCount } = overview.cooler;
+  const isOfferedToUser = overview.pendingOffer?.toUserId === useAccount().id;
+  const senderName = isOfferedToUser && overview.custodian?.displayName;
   const restingTone = status === 'received' ? 'success' : 'neutral';
   return (
     <Card isHighlighted={isHighlighted} onPress={onPress} className="flex-row gap-3">
@@ -72,7 +74,9 @@ export function CoolerStatusCard({
         isSolid={isHighlighted}
       />
       <View className="flex-1">
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="strong" numberOfLines={3}>
+          {title}
+        </AppText>
         {sealCode !== null && (
           <AppText variant="codeSmall" color="muted">
             {sealCode}
@@ -81,7 +85,9 @@ export function CoolerStatusCard({
         <AppText variant="detail" color="muted">
           {joinDetails(
             t('terms.bottleCount', { count: bottleCount }),
-            describeCoolerStatus(overview),
+            senderName
+              ? t('coolers.summary.from', { name: senderName })
+              : describeCoolerStatus(overview),
           )}
         </AppText>
         <CoolerChips overview={overview} />

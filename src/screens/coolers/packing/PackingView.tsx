@@ -110,8 +110,6 @@ export function PackingView({ details }: { details: CoolerDetails }): ReactNode 
         />
       ) : (
         <>
-          <PackingWarnings details={details} temperatureC={parseDecimal(temperatureText)} />
-          <PackedSamples details={details} packing={packing} />
           <FormNumberField
             control={control}
             name="packTempC"
@@ -119,6 +117,8 @@ export function PackingView({ details }: { details: CoolerDetails }): ReactNode 
             icon={Thermometer}
             unit={t('coolers.temperatureUnit')}
           />
+          <PackingWarnings details={details} temperatureC={parseDecimal(temperatureText)} />
+          <PackedSamples details={details} packing={packing} />
         </>
       )}
       {guard.dialog}

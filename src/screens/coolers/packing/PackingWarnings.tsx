@@ -29,7 +29,7 @@ export function PackingWarnings({ details, temperatureC }: PackingWarningsProps)
   return (
     <Notice tone="warning" title={t('coolers.check.title')}>
       {warnings.map((warning) => (
-        <AppText key={warning} variant="detail">
+        <AppText key={warning} variant="detail" className="mt-1">
           {warning}
         </AppText>
       ))}

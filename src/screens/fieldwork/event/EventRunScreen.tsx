@@ -4,7 +4,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/buttons/Button';
-import { InstructionPanel } from '../../../components/feedback/InstructionPanel';
 import { Notice } from '../../../components/feedback/Notice';
 import { PillToggle } from '../../../components/fields/PillToggle';
 import { SiteMap } from '../../../components/map/SiteMap';
@@ -24,6 +23,7 @@ import { useAccount, useWorkspace } from '../../../store/hooks';
 import { type QueryResult, useDatabaseQuery } from '../../../store/useQuery';
 import { BlockerNotice } from '../BlockerNotice';
 import { EventAddButton } from './EventAddButton';
+import { EventInstructions } from './EventInstructions';
 import { EventMenu } from './EventMenu';
 import { WorkItemCard } from './WorkItemCard';
 import { partitionWorkItems } from './workItems';
@@ -100,7 +100,7 @@ function EventRunList({ run, query }: { run: EventRun; query: QueryResult<unknow
         ownPosition={getCoordinates(stamp)}
         onPinPress={(locationId) => navigation.navigate('LocationWork', { eventId, locationId })}
       />
-      {event.instructions !== '' && <InstructionPanel text={event.instructions} />}
+      {event.instructions !== '' && <EventInstructions text={event.instructions} />}
       <PillToggle<typeof view>
         options={(['toDo', 'done'] as const).map((value) => ({
           value,
