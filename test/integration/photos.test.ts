@@ -141,7 +141,8 @@ test.each([
 ])('%i days after its upload the phone holds %i file', async (dayCount, expectedCount) => {
   const { tech } = await createPendingPhoto();
   await syncWithPhotos(tech);
-  tech.services.clock.advanceTime(dayCount * DAY_MS);
+  const uploadedAt = new Date(Date.now() - dayCount * DAY_MS).toISOString();
+  await tech.database.runStatement('UPDATE photoUploads SET uploadedAt = ?', [uploadedAt]);
   await tech.sync.uploadPhotos();
   expect(tech.services.files.contents.size).toBe(expectedCount);
 });

@@ -83,12 +83,16 @@ export async function startDeployment(serverCount = 2) {
         fetch(new Request(request.url.replace(`:${ports[0]}`, `:${ports[1]}`), request)),
       );
     },
+    /** Throws when any request was answered with 500. */
     async stop() {
       await killProcesses([...serverProcesses, ...otherProcesses]);
       for (const service of [redis, smtp, inbox]) service.stop();
       await logFile.close();
       await dropDatabase(databaseUrl);
+      const [traceback] =
+        /Internal Server Error.{0,8000}/s.exec(await readFile(logPath, 'utf8')) ?? [];
       await rm(directory, { recursive: true });
+      if (traceback) throw new Error(traceback);
     },
   };
 }
