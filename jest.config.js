@@ -1,8 +1,5 @@
-const canonicalize = {
-  '^canonicalize$': '<rootDir>/node_modules/canonicalize/lib/canonicalize.js',
-};
 const transformIgnorePatterns = [
-  '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|lucide-react-native|react-redux|@reduxjs/toolkit|immer|canonicalize|@noble|react-error-boundary))',
+  '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|lucide-react-native|react-redux|@reduxjs/toolkit|immer|@noble|react-error-boundary))',
   '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
 ];
 
@@ -10,7 +7,6 @@ const transformIgnorePatterns = [
 const nodeRuntime = {
   testEnvironment: 'node',
   testRegex: '\\.test\\.ts$',
-  moduleNameMapper: canonicalize,
   setupFilesAfterEnv: ['<rootDir>/test/setup/cleanUp.ts'],
   transformIgnorePatterns,
 };
@@ -22,7 +18,7 @@ const nativeRuntime = {
   testRegex: '\\.test\\.tsx$',
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/setup/native.ts', '<rootDir>/test/setup/cleanUp.ts'],
-  moduleNameMapper: { ...canonicalize, '\\.css$': '<rootDir>/test/setup/installNativeStyles.js' },
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/setup/installNativeStyles.js' },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns,
 };

@@ -1,14 +1,14 @@
 const { projects } = require('../../jest.config');
 
-const { testEnvironment, moduleNameMapper, setupFilesAfterEnv, transformIgnorePatterns } =
-  projects.find((project) => project.displayName === 'unit');
+const { testEnvironment, setupFilesAfterEnv, transformIgnorePatterns } = projects.find(
+  (project) => project.displayName === 'unit',
+);
 
 module.exports = {
   rootDir: '../..',
   roots: ['<rootDir>/test/production'],
   testTimeout: 240_000,
   testEnvironment,
-  moduleNameMapper,
   setupFilesAfterEnv,
   transformIgnorePatterns,
 };
