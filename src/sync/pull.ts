@@ -38,7 +38,7 @@ async function applyTombstones(
   }
 }
 
-export async function applyPage(transaction: SqlExecutor, page: Page): Promise<void> {
+async function applyPage(transaction: SqlExecutor, page: Page): Promise<void> {
   for (const [table, rows] of listTableEntries(page.rows))
     await applyRows(transaction, table, rows);
   for (const [table, ids] of Object.entries(page.tombstones)) {
