@@ -8,7 +8,7 @@ from PIL import ExifTags, Image
 
 from custody.notices.delivery import deliver_pending_notices
 from monitor.tests.photos import add_photo, put_image
-from sync.push.items import PayloadValidator, ValidPayload
+from sync.push.items import ValidPayload, validate_payload
 from sync.tests.phone import build_item
 from tests.action_cases import ACTION_CASES, build_action_data, get_author_phone, push_json
 from tests.callers import roll_back_writes
@@ -38,7 +38,6 @@ EXTREME_VALUES = {
     "special": {"string": ["=\r\n\x01\\u0000%s{0}<r>\"'\uffff"], "double": [5e-324]},
     "null": {kind: [None] for kind in ("string", "date", "date-time", "double", "integer")},
 }
-VALIDATOR = PayloadValidator()
 
 
 def get_field_kind(field):
@@ -58,7 +57,7 @@ def set_value_if_valid(item, user, path, value):
     data = item["payload"]["data"]
     previous_value = get_value(data, path)
     set_value(data, path, value)
-    is_valid = isinstance(VALIDATOR.validate_payload(item["payload"], user), ValidPayload)
+    is_valid = isinstance(validate_payload(item["payload"], user), ValidPayload)
     if not is_valid:
         set_value(data, path, previous_value)
     return is_valid
