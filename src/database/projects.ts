@@ -32,6 +32,7 @@ interface Portfolio {
   organizationName: string;
   projects: ProjectSummary[];
   completedSteps: SetupStep[];
+  draftEventId: string | undefined;
 }
 
 /** Older finished events get no progress bar, so the cost does not grow with a project's history. */
@@ -53,6 +54,9 @@ const SETUP_SQL = `
   UNION ALL SELECT 'locations' WHERE EXISTS (SELECT 1 FROM locations WHERE NOT data ->> 'isDeleted')
   UNION ALL SELECT 'event' WHERE EXISTS (SELECT 1 FROM samplingEvents WHERE status != 'draft')
     OR EXISTS (SELECT 1 FROM projects WHERE data ->> 'archived')`;
+
+const DRAFT_EVENT_SQL = `
+  SELECT id FROM samplingEvents WHERE status = 'draft' AND NOT data ->> 'isDeleted' LIMIT 1`;
 
 function selectCurrentEvents(events: SamplingEvent[] = []): SamplingEvent[] {
   const openEvents = events.filter((event) => event.status !== 'completed');
@@ -94,11 +98,13 @@ export async function findPortfolio(executor: SqlExecutor): Promise<Portfolio | 
   const organization = await findOrganizationSummary(executor);
   const stepRows = await executor.queryRows<{ step: SetupStep }>(SETUP_SQL);
   if (await hasSentInvitationSetting.readValue(executor)) stepRows.push({ step: 'team' });
+  const [draftEvent] = await executor.queryRows<{ id: string }>(DRAFT_EVENT_SQL);
   return (
     organization && {
       organizationName: organization.name,
       projects: await listProjectSummaries(executor),
       completedSteps: stepRows.map((row) => row.step),
+      draftEventId: draftEvent?.id,
     }
   );
 }

@@ -68,3 +68,18 @@ test('a review item shows plan and sample side by side, and is resolved with a n
   await app.pressControl('Mark as resolved');
   expect(await app.findByText(/^Resolved by Maya Chen/)).toBeOnTheScreen();
 });
+
+test('a typed note survives an attempt to close its sheet', async () => {
+  const app = await renderMonitor((await createFlaggedWork()).owner);
+  for (const name of [/^To review/, 'Custody gap', 'Resolve']) await app.pressControl(name);
+  await app.fillField('Note', 'Driven over by Ana');
+  for (const name of ['Close', 'Keep editing']) await app.pressControl(name);
+  expect(app.getByLabelText('Note')).toHaveDisplayValue('Driven over by Ana');
+});
+
+test('the Review tab counts the open items', async () => {
+  const [app] = await renderApps((await createFlaggedWork()).owner);
+  expect(
+    await app.findByRole('tab', { name: 'Review', value: { text: /^[1-9]\d* open$/ } }),
+  ).toBeVisible();
+});

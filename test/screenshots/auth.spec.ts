@@ -1,7 +1,14 @@
 import { inviteUser, revokeDevice } from '../../src/commands/team/teamRequests';
 import { buildEmail, createOrganization } from '../support/organization';
 import { test } from '../support/previewTest';
-import { chooseNewPin, enterEmailedCode, requestCode, verifyEmail } from '../support/signInSteps';
+import {
+  chooseNewPin,
+  enterEmailedCode,
+  enterNameAndPin,
+  requestCode,
+  submitNewOrganization,
+  verifyEmail,
+} from '../support/signInSteps';
 
 test('first sign-in', async ({ openApp }) => {
   const { owner } = await createOrganization();
@@ -35,6 +42,25 @@ test('first sign-in', async ({ openApp }) => {
   await app.pressControl('Continue');
   await app.enterPin('12');
   await app.saveScreenshot('auth/new-pin');
+});
+
+test('new organization', async ({ openApp }) => {
+  const app = await openApp();
+  await verifyEmail(app, buildEmail('Maya'));
+  await submitNewOrganization(app, 'Northshore Environmental and Geotechnical Consultants');
+  await enterNameAndPin(app, 'Maya Chen');
+  await app.waitForText('0 of 5 done');
+  await app.saveScreenshot('projects/list-new-owner');
+  for (const name of ['Invite your team', 'Lab receiver']) await app.pressControl(name);
+  await app.fillField('Email', buildEmail('Jo'));
+  await app.pressControl('Send invitation');
+  await app.waitForText('A lab receiver needs a lab');
+  await app.saveScreenshot('team/invite-without-lab');
+  for (const name of ['Technician', 'Send invitation']) await app.pressControl(name);
+  await app.waitForText('1 of 5 done');
+  for (const name of ['Settings', 'Labs']) await app.pressControl(name);
+  await app.waitForText('No labs yet');
+  await app.saveScreenshot('settings/labs-empty');
 });
 
 test('revoked token and forgotten PIN', async ({ openApp }) => {

@@ -1,3 +1,4 @@
+import { deleteEvent } from '../../src/commands/events/deleteEvent';
 import { createProject } from '../../src/commands/projects/createProject';
 import { collectLocation } from '../support/collection';
 import { createOrganization } from '../support/organization';
@@ -95,9 +96,14 @@ test('projects in progress', async ({ openApp }) => {
   const { owner, addMember } = await createOrganization();
   const tech = await addMember('tech');
   const plan = await createPlan(owner, [tech], { wellCount: 8, event: { turnaroundDays: 5 } });
-  await planEvent(owner, [], plan, {
+  const draft = await planEvent(owner, [], plan, {
     shouldPublish: false,
-    event: { name: `${LONG_NAME} baseline`, date: '2026-10-05', endDate: '2026-10-07' },
+    event: {
+      name: `${LONG_NAME} baseline`,
+      date: '2026-10-05',
+      endDate: '2026-10-07',
+      assigneeIds: [],
+    },
   });
   await createProject(owner, { ...PROJECT_VALUES, name: LONG_NAME });
   for (const { id } of plan.locations.slice(0, 3)) await collectLocation(tech, plan.event.id, id);
@@ -115,13 +121,25 @@ test('projects in progress', async ({ openApp }) => {
   await app.saveScreenshot('projects/event-menu');
   await app.pressControl('Close');
   await app.pressControl('Back');
+  await app.pressControl(/baseline/);
+  await app.waitForText('Nobody is assigned');
+  await app.pressControl('Publish');
+  await app.waitForText('Assign at least one technician');
+  await app.saveScreenshot('projects/event-unassigned');
+  await deleteEvent(owner, draft.event.id);
+  await syncPhones(owner);
+  await app.waitForText('No longer on this phone');
+  await app.saveScreenshot('projects/event-removed');
+  await app.pressControl('Back');
   await app.pressControl('Locations (8)');
   await app.saveScreenshot('projects/project-locations');
   await app.pressControl('More actions');
+  await app.saveScreenshot('projects/project-menu');
   await app.pressControl('Archive project');
   await app.saveScreenshot('projects/project-archive');
   await app.pressControl('Archive project');
   await app.pressControl('Archived (1)');
+  await app.saveScreenshot('projects/list-archived');
   await app.pressControl(/^Riverside/);
   await app.waitForText('Download records');
   await app.setOnline(false);

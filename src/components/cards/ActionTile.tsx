@@ -23,7 +23,7 @@ export function ActionTile({ icon: Icon, label, onPress }: ActionTileProps): Rea
       <View className="items-end">
         <Icon size={28} color={colors.brand} />
       </View>
-      <AppText variant="label" maxFontSizeMultiplier={1.2} className="-mr-2.5">
+      <AppText variant="label" maxFontSizeMultiplier={1.2} className="-mr-1.5">
         {label}
       </AppText>
     </Pressable>

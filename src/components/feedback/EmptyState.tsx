@@ -20,10 +20,10 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   return (
     <View className="grow items-center justify-center gap-2 p-4">
       <Illustration icon={icon} scale={isSmallWindow ? 0.7 : 1} />
-      <AppText variant="title" role="heading" className="mt-3 text-center">
+      <AppText variant="title" role="heading" className="mt-3 max-w-full text-center">
         {title}
       </AppText>
-      <AppText color="muted" className="mb-3 text-center">
+      <AppText color="muted" className="mb-3 max-w-full text-center">
         {message}
       </AppText>
       {children}

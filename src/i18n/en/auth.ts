@@ -2,7 +2,7 @@ export const auth = {
   appName: 'Vialtrail',
   checkAgain: 'Check again',
   code: '6-digit code',
-  codeMessage: 'Enter the 6-digit code that we sent to {{email}}.',
+  codeMessage: 'Enter the 6-digit code sent to\n{{email}}',
   codeTitle: 'Check your email',
   createOrganization: 'Create an organization',
   createOrganizationConfirm: 'Create organization',

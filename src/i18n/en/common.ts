@@ -18,6 +18,7 @@ export const common = {
   discardTitle: 'Discard your changes?',
   dismiss: 'Dismiss',
   done: 'Done',
+  goBack: 'Go back',
   keepEditing: 'Keep editing',
   loading: 'Loading',
   missingMessage: 'It was removed, or it is no longer shared with you.',

@@ -5,7 +5,7 @@ export const projects = {
   list: {
     active: 'Active ({{total}})',
     archived: 'Archived ({{total}})',
-    emptyMessage: 'A project holds a site’s locations and sampling events.',
+    emptyMessage: 'It holds one site’s locations and events.',
     emptyTitle: 'Create your first project',
     noActiveMessage: 'Start a new project, or restore an archived one.',
     noActiveTitle: 'No active projects',
@@ -17,7 +17,7 @@ export const projects = {
     progress: '{{doneCount}} of {{total}} done',
     doneStep: '{{title}}, done',
     lab: { title: 'Add your lab', detail: 'It sees each cooler before it arrives.' },
-    team: { title: 'Invite your team', detail: 'You can go on while they accept.' },
+    team: { title: 'Invite your team', detail: 'Carry on while they accept.' },
     project: { title: 'Set up a project', detail: 'One site for one client.' },
     locations: { title: 'Add locations', detail: 'Type them in or import a file.' },
     event: { title: 'Publish an event', detail: 'It goes to your crew’s phones.' },

@@ -86,6 +86,7 @@ export function ProjectsScreen(): ReactNode {
         <SetupChecklist
           completedSteps={query.data.completedSteps}
           projectId={activeProjects[0]?.id}
+          draftEventId={query.data.draftEventId}
         />
       )}
       {projects.length > 1 && (

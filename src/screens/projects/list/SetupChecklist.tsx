@@ -18,10 +18,16 @@ interface SetupChecklistProps {
   completedSteps: SetupStep[];
   /** The project that the last two steps open. */
   projectId: string | undefined;
+  /** The last step resumes this event instead of starting another. */
+  draftEventId: string | undefined;
 }
 
 /** Leads to the first published event, then disappears. */
-export function SetupChecklist({ completedSteps, projectId }: SetupChecklistProps): ReactNode {
+export function SetupChecklist({
+  completedSteps,
+  projectId,
+  draftEventId,
+}: SetupChecklistProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { role } = useAccount();
@@ -37,6 +43,7 @@ export function SetupChecklist({ completedSteps, projectId }: SetupChecklistProp
     else if (step === 'team') navigation.navigate('Invite');
     else if (step === 'project' || !projectId) navigation.navigate('ProjectEditor', {});
     else if (!completedSteps.includes('locations')) navigation.navigate('Project', { projectId });
+    else if (draftEventId) navigation.navigate('Event', { eventId: draftEventId });
     else navigation.navigate('EventEditor', { projectId });
   }
 
