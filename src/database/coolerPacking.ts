@@ -13,13 +13,12 @@ const MAX_SEARCHED_SET_COUNT = 300;
 
 // A cooler cannot hold a bottle collected after its receipt. The month allows for a wrong clock.
 const UNPACKED_SAMPLES_CLAUSES = `WHERE rowid IN (
-  WITH searchedEvents AS (
-    SELECT id FROM samplingEvents WHERE projectId = ?1
-    AND EXISTS (SELECT 1 FROM sampleSets WHERE eventId = samplingEvents.id)
-    ORDER BY date DESC LIMIT ${MAX_SEARCHED_EVENT_COUNT}
-  ), searchedSets AS (
+  WITH searchedSets AS (
     SELECT id, data ->> 'date' AS date FROM sampleSets WHERE eventId IN (
-      SELECT id FROM searchedEvents UNION ALL
+      SELECT id FROM samplingEvents WHERE projectId = ?1
+      AND EXISTS (SELECT 1 FROM sampleSets WHERE eventId = samplingEvents.id)
+      ORDER BY date DESC LIMIT ${MAX_SEARCHED_EVENT_COUNT}
+    ) OR eventId IN (
       SELECT id FROM samplingEvents WHERE status IN ('published', 'in_progress') AND +projectId = ?1
     ) ORDER BY date DESC, rowid DESC LIMIT ${MAX_SEARCHED_SET_COUNT}
   ), searchedCoolers AS (

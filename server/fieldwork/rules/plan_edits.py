@@ -19,7 +19,10 @@ def build_plan_edits(org_id: UUID, model: type[Model], record_ids: set[UUID]) ->
         org_id=org_id, model_label=model._meta.label, author_id__isnull=False
     ).order_by("-revision", "-id")
     edits = []
-    while record_ids and (change := changes.filter(record_ids__overlap=list(record_ids)).first()):
+    # With a filter on `record_ids`, PostgreSQL would scan the whole log instead of its end.
+    unread_changes = changes
+    while record_ids and (change := unread_changes.first()):
+        unread_changes = changes.filter(id__lt=change.id)
         devices = Device.objects.filter(user=change.author_id, user__role__in=MANAGER_ROLES)
         # A technician's only edit, finishing an event, yields no row.
         for _, last_pull_at in devices.values_list("user").annotate(Max("last_sync_at")):

@@ -2,7 +2,7 @@ from datetime import datetime
 from functools import partial
 from typing import Any
 
-from django.db.models import OuterRef, Q, Subquery
+from django.db.models import OuterRef, Subquery
 
 from custody.models import CustodyEvent, CustodyEventType
 from fieldwork.models import Sample
@@ -37,8 +37,8 @@ def build_custody_sheet(scope: ExportScope) -> Sheet:
         code=Subquery(Sample.objects.filter(id=OuterRef("subject_id")).values("code"))
     )
     if scope.event_id:
-        sample_ids = scope.select_records(Sample).values("id")
-        events = events.filter(Q(subject_id__in=sample_ids) | Q(subject_id__in=list(names)))
+        sample_ids = scope.select_records(Sample).values_list("id", flat=True)
+        events = events.filter(subject_id__in=[*sample_ids, *names])
     columns = [
         Column("Bottle or cooler", "code subject_id", 20, lambda code, key: code or names.get(key)),
         Column(

@@ -56,7 +56,8 @@ class Table:
         columns = ", ".join(
             f'{build_column(field)} AS "{name}"' for name, field in self.fields.items()
         )
-        return f"SELECT json_agg(record)::text FROM (SELECT {columns} FROM ({row_query}) source) record"
+        records = f"SELECT {columns} FROM ({row_query}) source"
+        return f"SELECT json_agg(record)::text FROM ({records}) record"
 
     def read_rows(self, queryset: QuerySet[Any]) -> list[Row]:
         """Returns JSON values. PostgreSQL formats ids and times far faster than Python does."""
