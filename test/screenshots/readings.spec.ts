@@ -41,7 +41,7 @@ test('manual readings', async ({ openApp }) => {
     'stays on record',
     'void',
   );
-  await captureState(app, ['Void reading'], /^Typed$/, 'reading-voided');
+  await captureState(app, ['Void reading'], 'Voided: Typing error', 'reading-voided');
   await captureState(app, ['Close'], 'Voided', 'list');
 });
 
@@ -52,7 +52,7 @@ test('meters', async ({ openApp }) => {
   await page.evaluate(() => previewServices.meterLink.setFault('connectionStalls'));
   await captureState(app, ['Connect to BLE-C600'], 'Connecting to', 'meter-connecting');
   await page.evaluate(() => previewServices.meterLink.setFault('scanFails'));
-  await captureState(app, ['Cancel'], 'The search for meters stopped', 'meter-scan-error');
+  await captureState(app, ['Cancel'], 'The search stopped', 'meter-scan-error');
   await page.evaluate(() => previewServices.meterLink.setFault(null));
   await captureState(app, ['Try again', 'Connect to BLE-C600'], /^Stable$/, 'meter-live');
   await captureState(app, ['Capture'], 'Saved pH', 'meter-saved');

@@ -29,6 +29,7 @@ export const meters = {
   connectingMessage: 'Keep the meter on and close to the phone.',
   lostMessage: '{{name}} disconnected. Only the values that you captured are saved.',
   nearby: 'Nearby meters',
+  scanStopped: 'The search stopped',
   searching: 'Looking for meters',
   searchingMessage: 'Turn the meter on, and close any other app that uses it.',
   supported:
@@ -43,7 +44,7 @@ export const meters = {
   deniedMessage:
     'To read a meter, allow Bluetooth in settings. On Android, allow Nearby devices and precise location. You can still type readings.',
   errors: {
-    meter_scan_failed: 'The search for meters stopped. Turn Bluetooth off and on, then try again.',
+    meter_scan_failed: 'Turn Bluetooth off and on, then try again.',
     meter_scan_location_off:
       'Android finds meters only while location is on. Turn it on and try again.',
     meter_unreachable:

@@ -1,3 +1,4 @@
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import Signal from 'lucide-react-native/icons/signal';
 import SignalHigh from 'lucide-react-native/icons/signal-high';
@@ -12,7 +13,6 @@ import { Disc } from '../../../components/cards/Disc';
 import { RowCard } from '../../../components/cards/Row';
 import { describeError } from '../../../components/feedback/describeError';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Notice } from '../../../components/feedback/Notice';
 import { AppText } from '../../../components/text/AppText';
 import { SectionTitle } from '../../../components/text/SectionTitle';
 import { colors } from '../../../constants/theme';
@@ -72,8 +72,15 @@ export function MeterList({ selectsLastMeter, onSelect }: MeterListProps): React
   }, [lastMeter, selectsLastMeter]);
 
   if (error) {
-    const retryButton = <Button variant="link" label={t('common.retry')} onPress={restartScan} />;
-    return <Notice tone="danger" message={describeError(error)} trailing={retryButton} />;
+    return (
+      <EmptyState
+        icon={BluetoothOff}
+        title={t('meters.scanStopped')}
+        message={describeError(error)}
+      >
+        <Button label={t('common.retry')} onPress={restartScan} />
+      </EmptyState>
+    );
   }
   return (
     <>

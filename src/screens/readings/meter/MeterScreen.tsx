@@ -96,7 +96,12 @@ export function MeterScreen({ navigation, route }: ScreenProps<'Meter'>): ReactN
       footer={
         bluetoothStatus !== 'denied' && <Button variant="secondary" isWide {...manualEntry} />
       }
-      actions={[{ error: connectionError, clearError: () => setConnectionError(null) }]}
+      actions={[
+        {
+          error: bluetoothStatus === 'on' && connectionError,
+          clearError: () => setConnectionError(null),
+        },
+      ]}
     >
       {state.status === 'lost' && (
         <Notice
