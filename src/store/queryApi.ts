@@ -12,6 +12,8 @@ export const queryApi = createApi({
   baseQuery: fakeBaseQuery<unknown>(),
   tagTypes: ['database', 'server'],
   keepUnusedDataFor: 0,
+  // The default waits for every pending query, so a slow server would keep local screens stale.
+  invalidationBehavior: 'immediately',
   endpoints: (builder) => ({
     run: builder.query<unknown, QueryRequest>({
       queryFn: ({ loadData }) =>

@@ -5,7 +5,7 @@ import type { Bytes } from '../files/Files';
 /** A shorter body fits in TCP's initial congestion window of ten segments. */
 const MIN_COMPRESSED_LENGTH = 14_000;
 
-interface CompressedRequest<Body> {
+interface CompressedRequest<Body> extends Record<string, unknown> {
   body: Body;
   headers: Record<string, string>;
   bodySerializer(): string | Bytes;
