@@ -19,7 +19,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: ['--disable-background-networking'],
+      // Hinting rounds glyph widths, which runs words together; phones do not hint.
+      args: ['--disable-background-networking', '--font-render-hinting=none'],
     },
   },
   projects: [

@@ -61,7 +61,7 @@ test('a review item shows plan and sample side by side, and is resolved with a n
   await app.setOnline(false);
   await app.pressControl('Review');
   await app.pressControl('Field work differs from the plan');
-  expect(await app.findByLabelText('Plan now: HCl')).toBeOnTheScreen();
+  expect(await app.findByLabelText('Current plan: HCl')).toBeOnTheScreen();
   expect(app.getByLabelText('Collected: Ascorbic acid')).toBeOnTheScreen();
   await app.pressControl('Resolve');
   await app.fillField('Note', 'The lab accepts it');

@@ -1,3 +1,6 @@
+import { addQuarters } from 'date-fns/addQuarters';
+import { format } from 'date-fns/format';
+
 import { collectLocation } from '../support/collection';
 import { createFieldDay, openMonitor } from '../support/monitor';
 import { createOrganization } from '../support/organization';
@@ -18,7 +21,10 @@ test('live monitor', async ({ openApp }) => {
   await app.saveScreenshot('monitor/live');
   await app.findText('Purge log row').scrollIntoViewIfNeeded();
   await app.saveScreenshot('monitor/feed');
+  const date = format(addQuarters(new Date(), 1), 'yyyy-MM-dd');
+  await planEvent(owner, [tech], plan, { event: { name: 'Q2 groundwater', date } });
   await app.pressControl(/^Change event/);
+  await app.waitForText('Q2 groundwater');
   await app.saveScreenshot('monitor/event-picker');
   await app.pressControl('Close');
   await app.setOnline(false);
@@ -50,6 +56,9 @@ test('monitor and review without work', async ({ openApp }) => {
   await planEvent(owner, [], site, { event: { name } });
   await app.waitForText('0/15');
   await app.saveScreenshot('monitor/no-work');
+  await app.pressControl('To review: 0');
+  await app.waitForText('Nothing to review');
+  await app.saveScreenshot('monitor/review-project');
 });
 
 test('review list', async ({ openApp }) => {
@@ -69,6 +78,9 @@ test('review list', async ({ openApp }) => {
   await app.pressControl('Resolve');
   await app.fillField('Note', 'Chlorinated source, so ascorbic acid is right. Lab told.');
   await app.saveScreenshot('monitor/review-note');
+  await app.pressControl('Close');
+  await app.saveScreenshot('monitor/review-note-discard');
+  await app.pressControl('Keep editing');
   await app.pressControl('Mark as resolved');
   await app.waitForText(/^Resolved by/);
   await app.saveScreenshot('monitor/review-resolved');

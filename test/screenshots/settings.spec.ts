@@ -21,6 +21,9 @@ test('settings of an owner', async ({ openApp }) => {
   await app.pressControl('Save');
   await app.waitForText(/Enter an email address/);
   await app.saveScreenshot('settings/lab-editor');
+  await app.pressControl('Back');
+  await app.saveScreenshot('settings/discard-changes');
+  await app.pressControl('Keep editing');
   await app.fillField('Contact email', 'sample.receiving.department@greatlakestesting.example.com');
   await app.pressControl('Save');
   await app.waitForText(/^sample.receiving/);
@@ -37,6 +40,9 @@ test('settings of a technician', async ({ openApp }) => {
   await app.pressControl('Settings');
   await app.waitForText('Up to date');
   await app.saveScreenshot('settings/technician');
+  await app.pressControl('Change name');
+  await app.saveScreenshot('settings/change-name');
+  await app.pressControl('Back');
   await app.pressControl('Change PIN');
   await app.waitForText('Enter your current PIN');
   await app.saveScreenshot('settings/change-pin');

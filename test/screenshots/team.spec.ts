@@ -9,6 +9,11 @@ test('team', async ({ openApp }) => {
   const app = await openApp(owner);
   await app.pressControl('Settings');
   await app.waitForText('Up to date');
+  await app.page.route(/\/team$/, () => undefined, { times: 1 });
+  await app.pressControl('Team');
+  await app.saveScreenshot('team/loading', { isLoading: true });
+  await app.page.reload();
+  await app.pressControl('Settings');
   await app.setOnline(false);
   await app.pressControl('Team');
   await app.waitForText('This could not be loaded');
@@ -16,8 +21,13 @@ test('team', async ({ openApp }) => {
   await app.setOnline(true);
   await app.pressControl('Try again');
   await app.waitForText('Members (4)');
+  await app.findText('No server reply').waitFor({ state: 'detached' });
   await app.saveScreenshot('team/members');
 
+  await app.pressControl(/^María/);
+  await app.waitForText('Field phone');
+  await app.saveScreenshot('team/member-long-name');
+  await app.pressControl('Back');
   await app.pressControl(/^Ana Reyes/);
   await app.waitForText('Field phone');
   await app.saveScreenshot('team/member');

@@ -69,7 +69,13 @@ export function Sheet({
         style={{ paddingBottom: insets.bottom + 12 }}
       >
         <View className="flex-row items-center gap-3 py-3 pl-gutter pr-4">
-          <AppText variant="heading" role="heading" className="flex-1" numberOfLines={3}>
+          <AppText
+            variant="heading"
+            role="heading"
+            className="min-w-0 flex-1"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </AppText>
           <IconButton icon={X} label={t('common.close')} onPress={requestClose} />

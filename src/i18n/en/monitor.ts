@@ -40,7 +40,7 @@ const review = {
   open: 'Open ({{count}})',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
-  planned: 'Plan now',
+  planned: 'Current plan',
   resolve: 'Resolve',
   resolveConfirm: 'Mark as resolved',
   resolveMessage: 'Say what you decided. The note is kept with your name.',

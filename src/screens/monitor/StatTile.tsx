@@ -18,7 +18,9 @@ export function StatTile({ value, label, needsAttention, onPress }: StatTileProp
       onPress={() => onPress()}
       className={`min-w-[28%] grow rounded-card border px-3.5 py-2.5 active:opacity-70 ${needsAttention ? 'border-warning/30 bg-warning-tint' : 'border-line bg-white'}`}
     >
-      <AppText variant="title">{value}</AppText>
+      <AppText variant="title" maxFontSizeMultiplier={1.2}>
+        {value}
+      </AppText>
       <AppText variant="caption" color="muted">
         {label}
       </AppText>

@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Header } from '../../components/navigation/Header';
 import { ListScreen } from '../../components/navigation/ListScreen';
 import type { ScreenProps } from '../../components/navigation/types';
+import { AppText } from '../../components/text/AppText';
 import { listLabs } from '../../database/organization';
 import { useWorkspace } from '../../store/hooks';
 import { useDatabaseQuery } from '../../store/useQuery';
@@ -26,10 +27,14 @@ export function LabsScreen({ navigation }: ScreenProps<'Labs'>): ReactNode {
       renderItem={(lab) => (
         <RowCard
           title={lab.name}
-          detail={lab.contactEmail}
+
           leading={<Disc icon={FlaskConical} tone="brand" />}
           onPress={() => navigation.navigate('LabEditor', { labId: lab.id })}
-        />
+        >
+          <AppText variant="detail" color="muted" numberOfLines={1} ellipsizeMode="middle">
+            {lab.contactEmail}
+          </AppText>
+        </RowCard>
       )}
       emptyState={
         <EmptyState
