@@ -6,7 +6,8 @@ interface Fiber {
 
 /**
  * Runs in the page. It multiplies the current elements' font sizes and line heights by `textScale`,
- * as a phone's text setting does. A `textScale` of 1 restores them.
+ * as a phone's text setting does. A `textScale` of 1 restores them. It does not change the
+ * `fontScale` that `useWindowDimensions` returns.
  */
 export function emulateTextScale(textScale: number) {
   const textSelector = '[dir="auto"], [dir="auto"] span, input, textarea';

@@ -19,9 +19,11 @@ export function StabilityValue({ text, unit, isStable }: StabilityValueProps): R
   return (
     <View className="flex-row items-center gap-3">
       <View className="min-w-12 items-end">
-        <AppText variant="strong">{text ?? t('readings.missingValue')}</AppText>
+        <AppText variant="strong" maxFontSizeMultiplier={1.3}>
+          {text ?? t('readings.missingValue')}
+        </AppText>
         {unit ? (
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
             {unit}
           </AppText>
         ) : null}

@@ -3,7 +3,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/buttons/Button';
 import { Chip, ChipRow } from '../../../components/cards/Chip';
@@ -41,6 +41,9 @@ import { useDraftWriter } from './useDraftWriter';
 import { useEntrySaver } from './useEntrySaver';
 import { usePreviousEventHint } from './usePreviousEventHint';
 
+/** Above it, a half-width field clips its value beside the unit. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+
 interface PurgeRowFormProps {
   records: LocationReadings;
   /** A stored row, whose missing values the form adds. */
@@ -59,6 +62,7 @@ export function PurgeRowForm({
   const navigation = useAppNavigation();
   const { lengthUnit, timeZone } = records.project;
   const position = usePosition();
+  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   const getPreviousEventHint = usePreviousEventHint(records.visitKey);
   const [id] = useState(useServices().crypto.createUuid);
   // Snapshots, so that the save does not change the form while the screen closes.
@@ -132,7 +136,7 @@ export function PurgeRowForm({
         {parameters.map((parameter, index) => {
           const nextParameter = parameters[index + 1];
           return (
-            <View key={parameter} className="w-[45%] grow">
+            <View key={parameter} className={hasTwoColumns ? 'w-[45%] grow' : 'w-full'}>
               <FormNumberField
                 control={control}
                 name={parameter}

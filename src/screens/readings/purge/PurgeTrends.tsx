@@ -30,8 +30,10 @@ function TrendRow({
   return (
     <View accessible className="min-h-header flex-row items-center gap-2 py-1.5">
       <View className="flex-1">
-        <AppText variant="label">{getParameterLabel(parameter)}</AppText>
-        <AppText variant="caption" color="muted">
+        <AppText variant="label" maxFontSizeMultiplier={1.2}>
+          {getParameterLabel(parameter)}
+        </AppText>
+        <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
           {describeCriterion(trend.criterion, lengthUnit)}
         </AppText>
       </View>
