@@ -1,5 +1,5 @@
 import JsBarcode from 'jsbarcode';
-import { create as createQrCode, type QRCodeErrorCorrectionLevel } from 'qrcode';
+import { create as createQrCode } from 'qrcode';
 
 export const QR_ERROR_CORRECTION = 'M';
 export const QR_QUIET_MODULE_COUNT = 4;
@@ -18,11 +18,10 @@ function traceRow(bits: string, rowIndex: number): string {
 }
 
 /** Encodes one segment, so a printer's own symbol for `text` is never larger than this one. */
-export function createQrShape(
-  text: string,
-  errorCorrectionLevel: QRCodeErrorCorrectionLevel = QR_ERROR_CORRECTION,
-): BarcodeShape {
-  const { size, data } = createQrCode([{ data: text }], { errorCorrectionLevel }).modules;
+export function createQrShape(text: string): BarcodeShape {
+  const { size, data } = createQrCode([{ data: text }], {
+    errorCorrectionLevel: QR_ERROR_CORRECTION,
+  }).modules;
   const rows = Array.from({ length: size }, (_, rowIndex) =>
     traceRow(data.slice(rowIndex * size, (rowIndex + 1) * size).join(''), rowIndex),
   );

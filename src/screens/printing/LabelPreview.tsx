@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 import Svg, { Path } from 'react-native-svg';
 
-import { QrSymbol } from '../../components/scanner/QrSymbol';
 import { AppText } from '../../components/text/AppText';
 import { colors } from '../../constants/theme';
-import { createCode128Shape } from '../../domain/labels/barcodes';
+import { createCode128Shape, QR_ERROR_CORRECTION } from '../../domain/labels/barcodes';
 import type { LabelContent } from '../../domain/labels/content';
 import { fitText } from '../../domain/labels/textFitting';
 
@@ -55,7 +55,7 @@ export const LabelPreview = memo(function LabelPreview({
             </AppText>
           ))}
         </View>
-        <QrSymbol text={qrText} size={QR_SIZES[kind]} />
+        <QRCode value={qrText} size={QR_SIZES[kind]} ecl={QR_ERROR_CORRECTION} />
       </View>
       {kind === 'bottle' && <Barcode code={code} />}
     </View>

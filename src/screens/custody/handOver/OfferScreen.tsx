@@ -2,13 +2,13 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 
 import { cancelOffer } from '../../../commands/custody/cancelOffer';
 import { Button } from '../../../components/buttons/Button';
 import { Header } from '../../../components/navigation/Header';
 import { Screen } from '../../../components/navigation/Screen';
 import type { ScreenProps } from '../../../components/navigation/types';
-import { QrSymbol } from '../../../components/scanner/QrSymbol';
 import { ConfirmDialog } from '../../../components/sheets/ConfirmDialog';
 import { AppText } from '../../../components/text/AppText';
 import { findCoolerState } from '../../../database/custodyCoolers';
@@ -67,7 +67,7 @@ export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>): ReactN
         aria-label={t('custody.handOver.qrLabel')}
         className="items-center py-1"
       >
-        <QrSymbol text={formatOfferQr(ticket)} size={QR_SIZE} errorCorrectionLevel="L" />
+        <QRCode value={formatOfferQr(ticket)} size={QR_SIZE} ecl="L" />
       </View>
       <AppText variant="detail" color="muted" className="text-center">
         {t('custody.handOver.qrHint', { name })}
