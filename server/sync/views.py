@@ -50,7 +50,6 @@ class PullView(APIView):
     def get(self, request: Request) -> HttpResponse:
         device = get_request_device(request)
         query = validate_input(PullQuerySerializer, request.query_params)
-        reconcile_organization(get_org_id(device.user))
         reply = pull_page(device, query["database_id"], query.get("since"))
         Device.objects.filter(id=device.id).update(last_sync_at=timezone.now())
         return HttpResponse(orjson.dumps(reply), "application/json")

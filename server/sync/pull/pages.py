@@ -14,7 +14,7 @@ from sync.access.contents import FILTER_BUILDERS
 from sync.access.grants import Visibility, build_filters_by_kind
 from sync.models import Grant
 from sync.pull.cursor import Cursor
-from sync.pull.tables import TABLE_BY_MODEL_LABEL, Row, Table
+from sync.pull.tables import TABLE_BY_MODEL_LABEL, Table
 
 PAGE_SIZE = 2000
 CHANGES_PER_QUERY = 200
@@ -25,7 +25,8 @@ GRANT_STEPS = [(kind, model) for kind, build in FILTER_BUILDERS.items() for mode
 class Page:
     def __init__(self, user: User) -> None:
         self.user = user
-        self.rows: dict[str, list[Row]] = defaultdict(list)
+        # The JSON text of each row, by table name.
+        self.rows: dict[str, list[str]] = defaultdict(list)
         self.tombstones: dict[str, list[str]] = defaultdict(list)
         self.remaining_capacity = PAGE_SIZE
 
@@ -37,13 +38,14 @@ class Page:
         """Adds the visible rows among `ids`, and a tombstone for each other one in `held_ids`."""
         if not ids:
             return
-        rows = table.read_rows(self.visibility.select_rows(table.model).filter(id__in=ids))
-        hidden_ids = set(map(str, held_ids)) - {row["id"] for row in rows}
-        if rows:
-            self.rows[table.name] += rows
+        visible_rows = self.visibility.select_rows(table.model)
+        json_by_id = table.read_json_by_id(visible_rows.filter(id__in=ids))
+        hidden_ids = set(map(str, held_ids)) - json_by_id.keys()
+        if json_by_id:
+            self.rows[table.name] += json_by_id.values()
         if hidden_ids:
             self.tombstones[table.name] += hidden_ids
-        self.remaining_capacity -= len(rows) + len(hidden_ids)
+        self.remaining_capacity -= len(json_by_id) + len(hidden_ids)
 
 
 def add_grant_rows(page: Page, cursor: Cursor) -> bool:

@@ -57,22 +57,27 @@ class Table:
             f'{build_column(field)} AS "{name}"' for name, field in self.fields.items()
         )
         records = f"SELECT {columns} FROM ({row_query}) source"
-        return f"SELECT json_agg(record)::text FROM ({records}) record"
+        return f"SELECT id::text, row_to_json(record)::text FROM ({records}) record"
 
-    def read_rows(self, queryset: QuerySet[Any]) -> list[Row]:
-        """Returns JSON values. PostgreSQL formats ids and times far faster than Python does."""
+    def rename_nested_keys(self, row_json: str) -> str:
+        row = orjson.loads(row_json)
+        for name, field in self.fields.items():
+            if isinstance(field, ListSerializer):
+                row[name] = row[name] and field.to_representation(row[name])
+        return orjson.dumps(row).decode()
+
+    def read_json_by_id(self, queryset: QuerySet[Any]) -> dict[str, str]:
+        """PostgreSQL writes each row's JSON, because Python formats ids and times slowly."""
         try:
             query, parameters = queryset.query.sql_with_params()
         except EmptyResultSet:
-            return []
+            return {}
         with connection.cursor() as cursor:
             cursor.execute(self.build_json_query(query), parameters)
-            rows: list[Row] = orjson.loads(cursor.fetchone()[0] or "[]")
-        for name, field in self.fields.items():
-            if isinstance(field, ListSerializer):
-                for row in rows:
-                    row[name] = row[name] and field.to_representation(row[name])
-        return rows
+            json_by_id: dict[str, str] = dict(cursor.fetchall())
+        if any(isinstance(field, ListSerializer) for field in self.fields.values()):
+            return {key: self.rename_nested_keys(row_json) for key, row_json in json_by_id.items()}
+        return json_by_id
 
 
 TABLES = (
