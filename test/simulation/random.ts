@@ -29,5 +29,3 @@ export function createRandom(seed: number) {
         .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*$/, '$1-$2-4$3-8$4-$5'),
   };
 }
-
-type Random = ReturnType<typeof createRandom>;
