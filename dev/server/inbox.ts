@@ -7,7 +7,7 @@ import { listenOnLoopback, LOOPBACK_HOST } from './loopback';
 
 const LOCAL_ORIGIN_PATTERN = /^http:\/\/(([\w-]+\.)*localhost|127\.0\.0\.1):\d+$/;
 
-export interface Inbox {
+interface Inbox {
   smtpUrl: string;
   /** Lists the messages as JSON, newest first. `?to=` selects one recipient. */
   httpUrl: string;
