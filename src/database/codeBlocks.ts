@@ -32,8 +32,11 @@ export async function reserveBottleNumbers(
   count: number,
   isFromEnd: boolean,
 ): Promise<BottleNumber[]> {
+  // The last block numbers the overflow. Other used blocks would only slow each Collect.
   const storedBlocks = await transaction.queryRows<CodeBlock>(
-    'SELECT * FROM codeBlocks WHERE projectId = ? ORDER BY firstSequence',
+    `SELECT * FROM codeBlocks WHERE projectId = ?1 AND (nextSequence <= lastSequence
+       OR firstSequence = (SELECT max(firstSequence) FROM codeBlocks WHERE projectId = ?1))
+     ORDER BY firstSequence`,
     [projectId],
   );
   if (storedBlocks.length === 0) {
@@ -41,9 +44,10 @@ export async function reserveBottleNumbers(
   }
   const { numbers, blocks } = allocateNumbers(storedBlocks, count, isFromEnd);
   await transaction.runStatement(
-    `UPDATE codeBlocks SET nextSequence = value ->> 'nextSequence',
-       lastSequence = value ->> 'lastSequence', overflowCount = value ->> 'overflowCount'
-     FROM json_each(?) WHERE projectId = ? AND firstSequence = value ->> 'firstSequence'`,
+    `REPLACE INTO codeBlocks (projectId, firstSequence, nextSequence, lastSequence, endSequence, overflowCount)
+     SELECT ?2, value ->> 'firstSequence', value ->> 'nextSequence', value ->> 'lastSequence',
+            value ->> 'endSequence', value ->> 'overflowCount'
+     FROM json_each(?1)`,
     [JSON.stringify(blocks), projectId],
   );
   return numbers;
