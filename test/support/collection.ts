@@ -22,6 +22,21 @@ export function buildLocationFix(location: Location | null) {
   return { ...DEFAULT_FIX, ...(location && getCoordinates(location)) };
 }
 
+/** Returns what the location's screen holds when its Collect button is pressed. */
+export async function buildCollectionRequest(
+  phone: Phone,
+  eventId: string,
+  locationId: string | null,
+) {
+  const work = (await findLocationWork(phone.database, eventId, locationId))!;
+  return {
+    eventId,
+    locationId,
+    lines: listRemainingLines(work.plannedSamples, work.samples),
+    position: buildPositionStamp(phone, buildLocationFix(work.location)),
+  };
+}
+
 /**
  * Collects every remaining planned bottle while standing at the location. A null `locationId`
  * selects the event's blanks. It does not sync.
@@ -32,12 +47,6 @@ export async function collectLocation(
   locationId: string | null,
   overrides: Partial<CollectionRequest> = {},
 ) {
-  const work = (await findLocationWork(phone.database, eventId, locationId))!;
-  return collectSamples(phone, {
-    eventId,
-    locationId,
-    lines: listRemainingLines(work.plannedSamples, work.samples),
-    position: buildPositionStamp(phone, buildLocationFix(work.location)),
-    ...overrides,
-  });
+  const request = await buildCollectionRequest(phone, eventId, locationId);
+  return collectSamples(phone, { ...request, ...overrides });
 }
