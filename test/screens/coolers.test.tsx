@@ -10,6 +10,8 @@ async function startEmptyCooler() {
   const [app] = await renderApps(tech);
   for (const name of ['Coolers', 'New cooler', 'Start packing']) await app.pressControl(name);
   await app.findByText('This cooler is empty');
+  // Discards the signal that saving the form sent.
+  tech.services.haptics.signals.length = 0;
   return {
     app,
     tech,
