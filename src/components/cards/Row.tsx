@@ -10,6 +10,8 @@ interface RowProps {
   title: string;
   /** Shows `title` in the typeface for codes. */
   isCode?: boolean;
+  /** Shortens `title` instead of wrapping it, for text without spaces such as an email address. */
+  isSingleLine?: boolean;
   detail?: string;
   leading?: ReactNode;
   /** Defaults to a chevron when the row is pressable. */
@@ -26,6 +28,7 @@ const LAYOUT_CLASSES = 'flex-row items-center gap-3';
 function RowContent({
   title,
   isCode,
+  isSingleLine,
   detail,
   leading,
   trailing,
@@ -37,7 +40,13 @@ function RowContent({
     <>
       {leading}
       <View className="flex-1">
-        <AppText variant={isCode ? 'code' : 'strong'}>{title}</AppText>
+        <AppText
+          variant={isCode ? 'code' : 'strong'}
+          numberOfLines={isSingleLine ? 1 : undefined}
+          ellipsizeMode="middle"
+        >
+          {title}
+        </AppText>
         {detail ? (
           <AppText variant="detail" color="muted">
             {detail}

@@ -19,7 +19,8 @@ export function PositionLine({
 }): ReactNode {
   const coordinates = getCoordinates(position);
   const text = joinDetails(timeText, coordinates && formatCoordinates(coordinates));
-  const accuracyText = describeAccuracy(position);
+  // A no-break space keeps the unit on its number's line.
+  const accuracyText = describeAccuracy(position).replace(/(\d) /, '$1\u00A0');
   return (
     <AppText variant="caption" color="muted">
       {position.isLowAccuracy ? (

@@ -42,6 +42,7 @@ export function InvitationCard({ invitation, roleText }: InvitationCardProps): R
     <View className="gap-2">
       <RowCard
         title={email}
+        isSingleLine
         detail={roleText}
         leading={<Disc icon={Mail} />}
         trailing={

@@ -77,5 +77,6 @@ export async function publishEvent(owner: Device, wells: Well[]) {
 export async function checkMonitor(owner: Device, wells: Well[]) {
   const bottleCount = wells.length * BOTTLES_PER_WELL;
   await owner.pressControl('Live monitor');
+  await owner.waitForText(`${wells.length}/${wells.length}`);
   await owner.checkStep('monitor', `${bottleCount}/${bottleCount}`);
 }
