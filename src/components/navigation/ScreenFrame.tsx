@@ -49,13 +49,13 @@ export function ScreenFrame({
             ) : null}
           </View>
           {failedAction && (
-            <View className="px-gutter py-2">
+            <View className={`border-t border-line px-gutter ${footer ? 'pt-3' : 'py-3'}`}>
               <ErrorNotice source={failedAction} />
             </View>
           )}
           {footer ? (
             <View
-              className={`flex-row gap-2.5 px-gutter py-3 ${isTab ? '' : 'border-t border-line'}`}
+              className={`flex-row gap-2.5 px-gutter py-3 ${isTab || failedAction ? '' : 'border-t border-line'}`}
             >
               {footer}
             </View>
