@@ -23,9 +23,9 @@ test('case 15: 7,01 and -120 are saved, while blank and 1,234.5 get an inline er
   await selectParameter(app, 'ORP');
   for (const [text, expected] of [
     ['7,01', 'Saved ORP 7.01 mV'],
-    ['', 'Enter a number, such as 7.01.'],
+    ['', 'Enter a number, such as 4.5.'],
     ['-120', 'Saved ORP −120 mV'],
-    ['1,234.5', 'Enter a number, such as 7.01.'],
+    ['1,234.5', 'Enter a number, such as 4.5.'],
   ] as const) {
     await submitValue(app, text);
     expect(await app.findByText(expected)).toBeVisible();

@@ -44,7 +44,7 @@ export const common = {
 export const validation = {
   ambiguousNumber: 'Type {{whole}} or {{decimal}}.',
   integer: 'Enter a whole number.',
-  number: 'Enter a number, such as 7.01.',
+  number: 'Enter a number, such as 4.5.',
   range: 'Enter a number from {{min}} to {{max}}.',
   required: 'Fill this in.',
   tooLong: 'Use at most {{count}} characters.',

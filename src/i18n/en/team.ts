@@ -38,7 +38,7 @@ export const team = {
   revokeTitle: 'Sign out {{name}}?',
   role: 'Role',
   roleChangeMessage:
-    'Let their phones sync first. Unsent work that the new role may not do is not accepted.',
+    'Let their phones sync first. Unsent work is refused if the new role does not allow it.',
   roleDetail: {
     owner: 'Manages the team and every project',
     pm: 'Plans, follows and exports every project',
